@@ -1,0 +1,2 @@
+export { SettingsContext, useSettings } from './context';
+export type { AppSettings } from './settings';

@@ -1,0 +1,3 @@
+export { DeviceContext, useDevice } from './context';
+export type * from './mediaStore';
+export type * from './ports';
