@@ -1,0 +1,9 @@
+import type { Locator } from '@/device';
+import { readPosition } from '@/device/native/position';
+
+export const locator: Locator = {
+  locate: async ({ mayAsk }) => {
+    const { state } = await navigator.permissions.query({ name: 'geolocation' });
+    return mayAsk || state === 'granted' ? readPosition() : { status: 'denied' };
+  },
+};
