@@ -1,0 +1,32 @@
+/** What a tap on a notice opens. */
+export type NoticeTarget = {
+  type: 'topic' | 'question' | 'thread' | 'listing' | 'profile';
+  id: string;
+};
+
+export type NoticeKind =
+  | 'reply'
+  | 'answer'
+  | 'followUp'
+  | 'questionUnanswered'
+  | 'message'
+  | 'listingExpiring'
+  | 'postHidden'
+  | 'postRestored'
+  | 'postRemoved'
+  | 'expertGranted'
+  | 'expertRevoked';
+
+/** `notices/{id}`, written by the server alone. */
+export type Notice = {
+  id: string;
+  userId: string;
+  kind: NoticeKind;
+  target: NoticeTarget;
+  /** The start of the title or question that it is about. */
+  subject: string;
+  actorId: string | null;
+  actorName: string | null;
+  createdAt: number;
+  isRead: boolean;
+};

@@ -1,0 +1,4 @@
+export { formatMoney, formatNumber, formatSigned } from './format';
+export { decimalAsTyped, parseDecimal } from './parseDecimal';
+export { parseMoney, parseMoneyRange } from './parseMoney';
+export type { MoneyRange } from './parseMoney';

@@ -1,0 +1,48 @@
+import type { RegionCode } from './regions';
+
+type Row = [
+  code: string,
+  name: string,
+  region: RegionCode,
+  lat: number,
+  lon: number,
+  ...aliases: string[],
+];
+
+// The 34 units of Decision 19/2025/QĐ-TTg, each with its mainland centre.
+export const PROVINCE_ROWS: Row[] = [
+  ['01', 'Hà Nội', 'north', 21, 105.7, 'Hanoi'],
+  ['04', 'Cao Bằng', 'north', 22.75, 106.08],
+  ['08', 'Tuyên Quang', 'north', 22.49, 105.1],
+  ['11', 'Điện Biên', 'north', 21.71, 103.02],
+  ['12', 'Lai Châu', 'north', 22.32, 103.19],
+  ['14', 'Sơn La', 'north', 21.19, 104.07],
+  ['15', 'Lào Cai', 'north', 22.06, 104.35],
+  ['19', 'Thái Nguyên', 'north', 22.02, 105.82],
+  ['20', 'Lạng Sơn', 'north', 21.84, 106.62],
+  ['22', 'Quảng Ninh', 'north', 21.26, 107.23],
+  ['24', 'Bắc Ninh', 'north', 21.32, 106.41],
+  ['25', 'Phú Thọ', 'north', 21.01, 105.28],
+  ['31', 'Hải Phòng', 'north', 20.88, 106.47],
+  ['33', 'Hưng Yên', 'north', 20.62, 106.27],
+  ['37', 'Ninh Bình', 'north', 20.31, 106.05],
+  ['38', 'Thanh Hóa', 'central', 20.05, 105.32],
+  ['40', 'Nghệ An', 'central', 19.24, 104.94],
+  ['42', 'Hà Tĩnh', 'central', 18.29, 105.74],
+  ['44', 'Quảng Trị', 'central', 17.24, 106.53],
+  ['46', 'Huế', 'central', 16.33, 107.52, 'Thừa Thiên Huế'],
+  ['48', 'Đà Nẵng', 'central', 15.63, 107.97],
+  ['51', 'Quảng Ngãi', 'central', 14.77, 108.14],
+  ['52', 'Gia Lai', 'highlands', 13.89, 108.44],
+  ['56', 'Khánh Hòa', 'central', 12.07, 108.96],
+  ['66', 'Đắk Lắk', 'highlands', 12.92, 108.44, 'Đắc Lắc', 'Daklak'],
+  ['68', 'Lâm Đồng', 'highlands', 11.67, 107.97],
+  ['75', 'Đồng Nai', 'southEast', 11.44, 107.03],
+  ['79', 'Hồ Chí Minh', 'southEast', 10.88, 106.82, 'TP.HCM', 'TPHCM', 'HCM', 'Sài Gòn'],
+  ['80', 'Tây Ninh', 'southEast', 11.07, 106.21],
+  ['82', 'Đồng Tháp', 'mekong', 10.5, 105.9],
+  ['86', 'Vĩnh Long', 'mekong', 10, 106.29],
+  ['91', 'An Giang', 'mekong', 10.18, 105.1],
+  ['92', 'Cần Thơ', 'mekong', 9.74, 105.76],
+  ['96', 'Cà Mau', 'mekong', 9.14, 105.18],
+];
