@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">DuocMua</string>
+    <string name="app_name">Được Mùa</string>
 </resources>
