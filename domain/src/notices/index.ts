@@ -1,3 +1,5 @@
+import type { Call } from '../calls';
+
 /** What a tap on a notice opens. */
 export type NoticeTarget = {
   type: 'topic' | 'question' | 'thread' | 'listing' | 'profile';
@@ -30,3 +32,10 @@ export type Notice = {
   createdAt: number;
   isRead: boolean;
 };
+
+/** Marks one notice, those about one item, or all up to the newest that the reader saw. */
+export type MarkNoticesRead = Call<
+  'markNoticesRead',
+  { id: string } | { targetId: string } | { upTo: number },
+  null
+>;

@@ -1,0 +1,45 @@
+import { FUNCTIONS_REGION } from '@duocmua/domain/calls';
+import { requireSetting } from '@duocmua/domain/settings';
+import { initializeApp } from 'firebase-admin/app';
+import { onRequest } from 'firebase-functions/https';
+
+import { createFunctions } from '../../functions/src/createFunctions';
+import { portsFrom } from '../ports';
+
+import { devServices } from './services';
+
+const options = { region: FUNCTIONS_REGION };
+
+// The emulator runs every function in one process, so they all see this.
+let aheadMs = 0;
+
+initializeApp();
+
+const services = devServices({
+  ports: portsFrom(Number(requireSetting('DUOCMUA_PORT', process.env.DUOCMUA_PORT))),
+  dataDir: requireSetting('DUOCMUA_DATA_DIR', process.env.DUOCMUA_DATA_DIR),
+  clock: { now: () => Date.now() + aheadMs },
+});
+const { functions, jobs } = createFunctions(() => services);
+
+export const api = functions;
+
+/** `?name=X` runs that scheduled job and no name runs all, since the emulator runs none. */
+export const runJob = onRequest(options, async ({ query }, response) => {
+  const names = Object.keys(jobs).filter(name => !query.name || name === query.name);
+  for (const name of names) {
+    await jobs[name]();
+  }
+  response.status(names.length > 0 ? 200 : 404).json(names);
+});
+
+/** `?aheadMs=N` puts the functions' clock that far ahead. The rules keep the real time. */
+export const setClock = onRequest(options, ({ query }, response) => {
+  const asked = Number(query.aheadMs);
+  if (Number.isFinite(asked)) {
+    aheadMs = asked;
+    response.json({ now: services.clock.now() });
+  } else {
+    response.status(400).send('aheadMs must be a number');
+  }
+});

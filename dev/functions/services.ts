@@ -1,0 +1,53 @@
+import { generateKeyPairSync } from 'node:crypto';
+
+import { deployedName, FUNCTIONS_REGION } from '@duocmua/domain/calls';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+
+import { appleAccounts, smsGateway, smtpMailer } from '../../functions/src/clients';
+import { LOOPBACK, PROJECT_ID } from '../ports';
+import { folderBucket } from '../standIns/folderBucket';
+
+import type { Clock, Services } from '../../functions/src/core';
+import type { Ports } from '../ports';
+
+type Stack = { ports: Ports; dataDir: string; clock: Clock };
+
+function throwawayKey(): string {
+  const { privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
+  return privateKey.export({ type: 'pkcs8', format: 'pem' }).toString();
+}
+
+/** The real clients pointed at one stack's stand-ins, on the default Firebase app. */
+export function devServices({ ports, dataDir, clock }: Stack): Services {
+  const standIns = `http://${LOOPBACK}:${ports.standIns}`;
+  return {
+    db: getFirestore(),
+    auth: getAuth(),
+    clock,
+    sms: smsGateway({ url: `${standIns}/sms`, token: 'dev' }),
+    mail: smtpMailer({
+      host: LOOPBACK,
+      port: ports.smtp,
+      user: 'dev',
+      password: 'dev',
+      from: 'app@duocmua.example',
+    }),
+    bucket: folderBucket(dataDir),
+    apple: appleAccounts({
+      url: `${standIns}/apple`,
+      teamId: 'dev',
+      keyId: 'dev',
+      clientId: 'vn.duocmua.app',
+      privateKey: throwawayKey(),
+    }),
+    settings: {
+      photoBaseUrl: `${standIns}/photos`,
+      publicBaseUrl: `http://${LOOPBACK}:${ports.functions}/${PROJECT_ID}/${FUNCTIONS_REGION}/${deployedName('pages')}`,
+      contactEmail: 'hotro@duocmua.example',
+      operatorEmail: 'vanhanh@duocmua.example',
+      hashKey: 'a key for local development only',
+      smsDailyCap: 2000,
+    },
+  };
+}

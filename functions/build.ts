@@ -1,0 +1,10 @@
+import path from 'node:path';
+
+import { bundleFunctions } from './bundle';
+
+bundleFunctions(
+  path.join(__dirname, 'src/index.ts'),
+  path.join(__dirname, 'lib/index.js'),
+)
+  // esbuild has already printed what is wrong.
+  .catch(() => process.exit(1));

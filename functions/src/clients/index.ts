@@ -1,0 +1,6 @@
+export { appleAccounts } from './appleAccounts';
+export { realServices } from './realServices';
+export { s3Bucket } from './s3Bucket';
+export { SECRET_NAMES, SETTING_NAMES } from './settings';
+export { smsGateway } from './smsGateway';
+export { smtpMailer } from './smtpMailer';

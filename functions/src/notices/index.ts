@@ -1,0 +1,23 @@
+import { markNoticesRead } from './markNoticesRead';
+
+import type { Feature } from '../core';
+
+export { notify } from './notify';
+
+export const notices: Feature = {
+  callables: [markNoticesRead],
+  holdings: [
+    {
+      collection: 'notices',
+      links: [
+        { user: 'userId', exported: true, purge: 'delete' },
+        {
+          user: 'actorId',
+          exported: false,
+          purge: { blank: [] },
+          copies: { name: 'actorName' },
+        },
+      ],
+    },
+  ],
+};

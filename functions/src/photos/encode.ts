@@ -1,0 +1,36 @@
+import { PHOTO_LIMITS } from '@duocmua/domain/photos';
+
+import { loadSharp } from './upload';
+
+import type { Upload } from './upload';
+import type { JpegOptions } from 'sharp';
+
+type Rendition = { side: number; maxBytes: number; jpeg: JpegOptions };
+
+export const FULL_SIZE: Rendition = {
+  side: PHOTO_LIMITS.maxSide,
+  maxBytes: PHOTO_LIMITS.maxBytes,
+  jpeg: { quality: 72, progressive: true },
+};
+
+/** Twenty of these and their rows make a list page of under 300 KB. */
+export const THUMBNAIL: Rendition = {
+  side: 400,
+  maxBytes: 12_000,
+  jpeg: { quality: 50, mozjpeg: true },
+};
+
+const SHRINK = 0.85;
+
+/** A JPEG made from the pixels alone, shrunk until it fits. */
+export async function encode(upload: Upload, rendition: Rendition): Promise<Buffer> {
+  const { pixels, width, height } = upload;
+  const { side, maxBytes, jpeg } = rendition;
+  const bytes = await loadSharp()(pixels, { raw: { width, height, channels: 3 } })
+    .resize(side, side, { fit: 'inside', withoutEnlargement: true })
+    .jpeg(jpeg)
+    .toBuffer();
+  return bytes.length <= maxBytes
+    ? bytes
+    : encode(upload, { ...rendition, side: Math.floor(side * SHRINK) });
+}
