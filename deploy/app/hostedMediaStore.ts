@@ -1,7 +1,7 @@
-import type { PutPhoto, RemovePhoto } from '@duocmua/domain/photos';
-
 import { call } from '@/api';
+
 import type { MediaStore } from '@/device';
+import type { PutPhoto, RemovePhoto } from '@duocmua/domain/photos';
 
 // Time for a cold function, then for the bytes on a weak 3G uplink of 40 kbit/s.
 const ANSWER_MS = 20_000;

@@ -4,9 +4,9 @@ import { connectFirestoreEmulator as connectLiveEmulator } from 'firebase/firest
 import { connectFirestoreEmulator } from 'firebase/firestore/lite';
 import { connectFunctionsEmulator } from 'firebase/functions';
 
-import type { AppServices } from '@/app';
-
 import { LOOPBACK, portsFrom, PROJECT_ID } from '../ports';
+
+import type { AppServices } from '@/app';
 
 const origin = (port: number): string => `http://${LOOPBACK}:${port}`;
 

@@ -1,9 +1,11 @@
-import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { QrScannerProps } from '@/device';
+import { useStableCallback } from '@/hooks/useStableCallback';
 
 import { watchCamera } from './watchCamera';
+
+import type { QrScannerProps } from '@/device';
 
 export function QrScanner({
   isActive,
@@ -11,12 +13,12 @@ export function QrScanner({
   ...handlers
 }: QrScannerProps): ReactElement {
   const video = useRef<HTMLVideoElement>(null);
-  const onScan = useEffectEvent(handlers.onScan);
-  const onUnavailable = useEffectEvent(handlers.onUnavailable);
+  const onScan = useStableCallback(handlers.onScan);
+  const onUnavailable = useStableCallback(handlers.onUnavailable);
 
   useEffect(
     () => (isActive ? watchCamera(video.current!, { onScan, onUnavailable }) : undefined),
-    [isActive],
+    [isActive, onScan, onUnavailable],
   );
 
   return (

@@ -1,5 +1,6 @@
-import type { ChooseEmail } from '../app/unsignedIdentity';
 import { addFromTemplate } from './page';
+
+import type { ChooseEmail } from '../app/unsignedIdentity';
 
 export const chooseEmail: ChooseEmail = provider =>
   new Promise(resolve => {

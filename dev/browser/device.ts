@@ -1,11 +1,11 @@
 import { browserLocalPersistence } from 'firebase/auth';
 
-import type { Device } from '@/device';
 import { clipboard } from '@/device/native/clipboard';
 import { createNetwork } from '@/device/native/network';
 import { storage } from '@/device/native/storage';
 
 import { unsignedIdentity } from '../app/unsignedIdentity';
+
 import { chooseEmail } from './chooseEmail';
 import { files } from './files';
 import { Gradient } from './Gradient';
@@ -17,9 +17,14 @@ import { hideSplash } from './page';
 import { QrScanner } from './QrScanner';
 import { share } from './share';
 
+import type { Device } from '@/device';
+
 export const browserDevice: Device = {
   storage,
-  authPersistence: browserLocalPersistence,
+  // A getter, as on the phone, so that Firebase is evaluated only when first used.
+  get authPersistence() {
+    return browserLocalPersistence;
+  },
   network: createNetwork(),
   clipboard,
   share,

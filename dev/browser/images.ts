@@ -1,7 +1,8 @@
 import { fromByteArray } from 'base64-js';
 
-import type { Images, PickResult } from '@/device';
 import { imageFormat } from '@/device/native/imageFormat';
+
+import type { Images, PickResult } from '@/device';
 
 function chooseFiles(limit: number, camera?: 'environment'): Promise<PickResult> {
   const input = Object.assign(document.createElement('input'), {

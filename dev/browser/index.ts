@@ -5,6 +5,7 @@ import { createApp } from '@/app';
 import { name } from '../../app.json';
 import { hostedMediaStore } from '../../deploy/app/hostedMediaStore';
 import { localStack } from '../app/localStack';
+
 import { browserDevice } from './device';
 import { fitWindowToFrame } from './page';
 

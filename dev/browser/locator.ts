@@ -1,5 +1,6 @@
-import type { Locator } from '@/device';
 import { readPosition } from '@/device/native/position';
+
+import type { Locator } from '@/device';
 
 export const locator: Locator = {
   locate: async ({ mayAsk }) => {

@@ -1,8 +1,8 @@
 import { toByteArray } from 'base64-js';
 
-import type { SharedFile, ShareSheet } from '@/device';
-
 import { addFromTemplate } from './page';
+
+import type { SharedFile, ShareSheet } from '@/device';
 
 const NOTE_MS = 3_000;
 

@@ -3,10 +3,10 @@ import Geolocation from '@react-native-community/geolocation';
 import type { Position } from '../ports';
 
 // A forecast needs the district, not the field, so a recent rough fix will do.
-const ROUGH_FIX = { enableHighAccuracy: false, maximumAge: 30 * 60_000, timeout: 8_000 };
+const ROUGH_FIX = { enableHighAccuracy: false, maximumAge: 30 * 60_000 };
+const TIMEOUT_MS = 8_000;
 
-/** Prompts where the system still has to ask. */
-export function readPosition(): Promise<Position> {
+export function readPosition(timeout = TIMEOUT_MS): Promise<Position> {
   return new Promise(resolve =>
     Geolocation.getCurrentPosition(
       ({ coords }) =>
@@ -15,7 +15,7 @@ export function readPosition(): Promise<Position> {
         resolve({
           status: error.code === error.PERMISSION_DENIED ? 'denied' : 'unavailable',
         }),
-      ROUGH_FIX,
+      { ...ROUGH_FIX, timeout },
     ),
   );
 }
