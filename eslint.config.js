@@ -50,12 +50,15 @@ module.exports = [
         },
       ],
       'no-restricted-syntax': ['error', EXPORT_ALL],
+      // Navigators and lists take render functions as props.
+      'react/no-unstable-nested-components': ['error', { allowAsProps: true }],
     },
   },
   {
     files: ['*.js', '{.ci,deploy,dev,functions,test}/**', ...TESTS],
     languageOptions: { globals: globals.node },
   },
+  { files: ['dev/browser/**', 'test/**'], languageOptions: { globals: globals.browser } },
   {
     files: TESTS,
     languageOptions: { globals: globals.jest },

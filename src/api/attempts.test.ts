@@ -31,12 +31,10 @@ test('with no connection nothing is sent', async () => {
 });
 
 test("a refusal isn't repeated, and keeps the server's reason", async () => {
-  const request = jest
-    .fn()
-    .mockRejectedValue({
-      code: 'functions/permission-denied',
-      details: { fault: 'failure.banned' },
-    });
+  const request = jest.fn().mockRejectedValue({
+    code: 'functions/permission-denied',
+    details: { fault: 'failure.banned' },
+  });
   expect(await failureOf(request)).toEqual({ kind: 'denied', fault: 'failure.banned' });
   expect(request).toHaveBeenCalledTimes(1);
 });

@@ -3,7 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ComponentType } from 'react';
 
-/** Every screen's name and params. Each feature's `routes.ts` adds its own. */
+/** Every screen's name and params. Each feature's `feature.ts` adds its own. */
 export interface Routes {}
 
 export type RouteName = keyof Routes;
@@ -26,7 +26,8 @@ export type Gate = {
   reason?: TranslationKey;
 };
 
-export type MenuSection = 'mine' | 'account' | 'editor';
+/** `work` is what a role brings; `editor` is listed inside Editor tools. */
+export type MenuSection = 'work' | 'mine' | 'account' | 'about' | 'editor';
 
 export type ScreenEntry<Props> = {
   /** A function, so that the screen's code is evaluated only when it is opened. */
@@ -40,6 +41,9 @@ export type ScreenEntry<Props> = {
   menu?: { section: MenuSection; label: TranslationKey; icon: LucideIcon };
 };
 
-export type ScreenTable<FeatureRoutes> = {
-  [Name in keyof FeatureRoutes & RouteName]: ScreenEntry<ScreenProps<Name>>;
+/** What a feature adds to the app. */
+export type AppFeature<FeatureRoutes> = {
+  screens: { [Name in keyof FeatureRoutes & RouteName]?: ScreenEntry<ScreenProps<Name>> };
+  /** Draws nothing, and is mounted while a member is signed in: a queue's sender, say. */
+  worker?(): ComponentType;
 };

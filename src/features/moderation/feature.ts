@@ -1,0 +1,9 @@
+import type { AppFeature } from '@/types/routes';
+
+type ModerationRoutes = { ReportQueue: undefined };
+
+declare module '@/types/routes' {
+  interface Routes extends ModerationRoutes {}
+}
+
+export const moderation: AppFeature<ModerationRoutes> = { screens: {} };

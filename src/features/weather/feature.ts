@@ -1,0 +1,9 @@
+import type { AppFeature } from '@/types/routes';
+
+type WeatherRoutes = { Weather: undefined };
+
+declare module '@/types/routes' {
+  interface Routes extends WeatherRoutes {}
+}
+
+export const weather: AppFeature<WeatherRoutes> = { screens: {} };
