@@ -1,12 +1,15 @@
 import { FUNCTIONS_REGION } from '@duocmua/domain/calls';
 import { requireSetting } from '@duocmua/domain/settings';
 import { initializeApp } from 'firebase-admin/app';
+import { onInit } from 'firebase-functions/core';
 import { onRequest } from 'firebase-functions/https';
 
 import { createFunctions } from '../../functions/src/createFunctions';
 import { portsFrom } from '../ports';
 
 import { devServices } from './services';
+
+import type { Services } from '../../functions/src/core';
 
 const options = { region: FUNCTIONS_REGION };
 
@@ -15,11 +18,17 @@ let aheadMs = 0;
 
 initializeApp();
 
-const services = devServices({
-  ports: portsFrom(Number(requireSetting('DUOCMUA_PORT', process.env.DUOCMUA_PORT))),
-  dataDir: requireSetting('DUOCMUA_DATA_DIR', process.env.DUOCMUA_DATA_DIR),
-  clock: { now: () => Date.now() + aheadMs },
+let services: Services;
+
+// The emulator lists the functions before it gives them their environment.
+onInit(() => {
+  services = devServices({
+    ports: portsFrom(Number(requireSetting('DUOCMUA_PORT', process.env.DUOCMUA_PORT))),
+    dataDir: requireSetting('DUOCMUA_DATA_DIR', process.env.DUOCMUA_DATA_DIR),
+    clock: { now: () => Date.now() + aheadMs },
+  });
 });
+
 const { functions, jobs } = createFunctions(() => services);
 
 export const api = functions;
