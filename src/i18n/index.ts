@@ -1,0 +1,6 @@
+export { i18n } from './i18n';
+export type { TranslationKey } from './types';
+export { useFailureText, useFaultText } from './useFaultText';
+export { useFormat } from './useFormat';
+export type { Format } from './useFormat';
+export { useLanguage } from './useLanguage';

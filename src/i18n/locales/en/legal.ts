@@ -1,0 +1,3 @@
+import type { English } from '../../types';
+
+export const legal: English<'legal'> = {};

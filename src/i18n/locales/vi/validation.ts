@@ -1,0 +1,17 @@
+export const validation = {
+  invalid: 'Mục này chưa hợp lệ. Hãy xem lại.',
+  required: 'Hãy điền mục này.',
+  tooShort: 'Cần ít nhất {{min}} ký tự.',
+  tooLong: 'Chỉ được tối đa {{max}} ký tự.',
+  outOfRange: 'Hãy nhập số từ {{min}} đến {{max}}.',
+  notANumber: '“{{text}}” không phải là số. Ví dụ: 2,5',
+  ambiguousNumber: '“{{text}}” có hai cách hiểu. Hãy viết {{whole}} hoặc {{decimal}}.',
+  notMoney: '“{{text}}” không phải là số tiền. Ví dụ: 10.500',
+  wholeDong: '“{{text}}” có phần lẻ. Hãy ghi đủ số đồng, ví dụ: 10.500',
+  rangeOrder: 'Trong “{{text}}”, hãy ghi giá thấp trước, giá cao sau.',
+  notADate: '“{{text}}” không phải là ngày. Hãy ghi ngày/tháng/năm, ví dụ: 25/03/2027',
+  chooseOne: 'Hãy chọn một mục.',
+  chooseCrop: 'Hãy chọn cây trồng.',
+  chooseProvince: 'Hãy chọn tỉnh, thành.',
+  choosePart: 'Hãy chọn khu vực của bạn trong tỉnh.',
+};
