@@ -1,0 +1,27 @@
+import { TextBox } from './TextBox';
+import { useTypedField } from './useTypedField';
+
+import type { TextBoxProps } from './TextBox';
+import type { Binding } from './types';
+import type { ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+
+export type InputFieldProps<Values extends FieldValues, Output> = Binding<
+  Values,
+  Output
+> &
+  Omit<TextBoxProps, 'ref' | 'value' | 'onChangeText' | 'onBlur' | 'fault'> & {
+    /** Says how the text was understood, in the hint's place. */
+    echo?(typed: string): string | undefined;
+  };
+
+export function InputField<Values extends FieldValues, Output>({
+  control,
+  name,
+  echo,
+  hint,
+  ...box
+}: InputFieldProps<Values, Output>): ReactElement {
+  const { input, fault } = useTypedField({ control, name });
+  return <TextBox {...box} {...input} fault={fault} hint={echo?.(input.value) ?? hint} />;
+}
