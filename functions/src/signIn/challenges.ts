@@ -1,8 +1,9 @@
 import { dayOf, MINUTE_MS } from '@duocmua/domain/dates';
 import { fault } from '@duocmua/domain/faults';
 import { SIGN_IN_LIMITS } from '@duocmua/domain/signIn';
+import { GrpcStatus } from 'firebase-admin/firestore';
 
-import { keyedHash, refusal, tryAgainAt, windowEnd } from '../core';
+import { keyedHash, nullOn, refusal, tryAgainAt, windowEnd } from '../core';
 
 import type { Services } from '../core';
 import type { DocumentReference } from 'firebase-admin/firestore';
@@ -23,6 +24,8 @@ type Issue =
   { isNew: true; withdraw(): Promise<void> } | { isNew: false; waitSeconds: number };
 
 const CODE_MS = SIGN_IN_LIMITS.codeMinutes * MINUTE_MS;
+const EXPIRED = fault('account.fault.codeExpired');
+const LOCKED = fault('account.fault.codeLocked');
 
 function challengeRef({ db, settings }: Services, phone: string): DocumentReference {
   return db.collection(CHALLENGES).doc(keyedHash(settings, 'phone', phone));
@@ -92,34 +95,38 @@ export function issueCode(
   });
 }
 
-/** Spends one try. It answers the fault, since throwing it would roll the try back. */
-export function tryCode(
-  services: Services,
-  { phone, code, attemptId }: Record<'phone' | 'code' | 'attemptId', string>,
-): Promise<string | null> {
-  const { db, clock, settings } = services;
-  const ref = challengeRef(services, phone);
-  const attempt = keyedHash(settings, 'attempt', phone, code, attemptId);
+type Guess = Record<'phone' | 'code' | 'attemptId', string>;
 
-  return db.runTransaction(async transaction => {
-    const sent = (await transaction.get(ref)).data() as Challenge | undefined;
-    if (!sent || clock.now() >= sent.sentAtMs + CODE_MS) {
-      return fault('account.fault.codeExpired');
-    }
-    if (sent.usedBy) {
-      return sent.usedBy === attempt ? null : fault('account.fault.codeExpired');
-    }
-    if (sent.triesLeft === 0) {
-      return fault('account.fault.codeLocked');
-    }
-    const isRight = sent.codeHash === keyedHash(settings, 'code', phone, code);
-    const triesLeft = sent.triesLeft - 1;
-    transaction.update(ref, { triesLeft, usedBy: isRight ? attempt : null });
-    if (isRight) {
-      return null;
-    }
-    return triesLeft > 0
-      ? fault('account.fault.codeWrong', { triesLeft })
-      : fault('account.fault.codeLocked');
-  });
+/** Spends one try, and answers what is wrong with the code, or null. */
+export async function tryCode(services: Services, guess: Guess): Promise<string | null> {
+  const { clock, settings } = services;
+  const { phone, code, attemptId } = guess;
+  const attempt = keyedHash(settings, 'attempt', phone, code, attemptId);
+  const snapshot = await challengeRef(services, phone).get();
+  const sent = snapshot.data() as Challenge | undefined;
+  if (!sent || clock.now() >= sent.sentAtMs + CODE_MS) {
+    return EXPIRED;
+  }
+  if (sent.usedBy) {
+    return sent.usedBy === attempt ? null : EXPIRED;
+  }
+  if (sent.triesLeft === 0) {
+    return LOCKED;
+  }
+  const isRight = sent.codeHash === keyedHash(settings, 'code', phone, code);
+  const triesLeft = sent.triesLeft - 1;
+  // A guess is judged only if its write wins. A transaction's locks would time out in a burst.
+  const isSpent = await snapshot.ref
+    .update(
+      { triesLeft, usedBy: isRight ? attempt : null },
+      { lastUpdateTime: snapshot.updateTime },
+    )
+    .catch(nullOn(GrpcStatus.FAILED_PRECONDITION));
+  if (!isSpent) {
+    return tryCode(services, guess);
+  }
+  if (isRight) {
+    return null;
+  }
+  return triesLeft > 0 ? fault('account.fault.codeWrong', { triesLeft }) : LOCKED;
 }
