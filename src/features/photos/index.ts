@@ -9,3 +9,4 @@ export { PhotoViewer } from './components/PhotoViewer';
 export { PickerRemarks } from './components/PickerRemarks';
 export { useAttachedPhotos } from './hooks/useAttachedPhotos';
 export { usePhotoPicker } from './hooks/usePhotoPicker';
+export { draftPhotos } from './services/draftPhotos';

@@ -33,7 +33,7 @@ export function PhotoField<Values extends FieldValues, Output>({
       }
     >
       <Column gap="sm">
-        <PhotoStrip attached={attached} />
+        <PhotoStrip attached={attached} columns={3} />
         {!attached.isFull && <PhotoButtons picker={attached.picker} />}
       </Column>
     </FieldFrame>

@@ -12,13 +12,15 @@ import { PickerRemarks } from './PickerRemarks';
 import type { AttachedPhotos } from '../hooks/useAttachedPhotos';
 import type { ReactElement } from 'react';
 
+type Props = { attached: AttachedPhotos; columns?: number };
+
 /** The attached photos, each with a button that removes it. With none it takes no room. */
-export function PhotoStrip({ attached }: { attached: AttachedPhotos }): ReactElement {
+export function PhotoStrip({ attached, columns = 4 }: Props): ReactElement {
   const { t } = useTranslation();
   const { photos, picker, remove } = attached;
   return (
     <>
-      <PhotoGrid columns={4}>
+      <PhotoGrid columns={columns}>
         {photos.map((photo, index) => (
           <View key={photo.id} style={StyleSheet.absoluteFill}>
             <DraftImage
