@@ -18,8 +18,9 @@ export function createClassifier(modelDir: string): Classifier {
       return { outcome: 'unsure', reason: 'cropNotCovered', ranked: [] };
     }
     const crop = card.crops[cropId];
+    const { default: sharp } = await import('sharp');
     const [sample, ...views] = await Promise.all(
-      [QUALITY_VIEW, ...crop.views].map(view => renderView(photo, view)),
+      [QUALITY_VIEW, ...crop.views].map(view => renderView(sharp(photo), view)),
     );
     const network = await getNetwork();
     const verdict = reachVerdict(await network(views), crop, card.notAPlant);

@@ -1,3 +1,4 @@
+import type { Sharp } from 'sharp';
 import type { View } from './card';
 
 /** RGB bytes, row by row. */
@@ -7,15 +8,14 @@ export type Pixels = { data: Uint8Array; width: number; height: number };
 const MAX_ASPECT = 2.25;
 
 /** The whole frame, upright and never cropped, since a lesion may lie at its edge. */
-export async function renderView(photo: Buffer, view: View): Promise<Pixels> {
-  const { default: sharp } = await import('sharp');
-  const image = sharp(photo, { autoOrient: true });
-  const upright = (await image.metadata()).autoOrient;
+export async function renderView(photo: Sharp, view: View): Promise<Pixels> {
+  const upright = (await photo.metadata()).autoOrient;
   const shorter = Math.min(upright.width, upright.height);
   const [width, height] = [upright.width, upright.height].map(length =>
     Math.round(view.side * Math.min(length / shorter, MAX_ASPECT)),
   );
-  const data = await image
+  const data = await photo
+    .autoOrient()
     .flatten({ background: 'white' })
     .resize(width, height, { fit: 'fill' })
     .flop(view.mirror)

@@ -5,17 +5,20 @@ import type { Pixels } from './pixels';
 export const QUALITY_VIEW: View = { side: 256, mirror: false };
 
 const TILE_SIDE = 64;
-const MIN_HIGHLIGHT = 50;
-const MIN_SHARPNESS = 0.3;
+const MIN_HIGHLIGHT = 60;
+const MIN_SHARPNESS = 0.27;
 // Keeps the rounding noise of a flat tile from counting as detail.
-const NOISE_FLOOR = 100;
+const NOISE_FLOOR = 50;
 
 export function findFlaw(pixels: Pixels): 'tooDark' | 'blurred' | null {
   const grey = toGrey(pixels);
   if (highlight(grey) < MIN_HIGHLIGHT) {
     return 'tooDark';
   }
-  return sharpness(grey, pixels.width) < MIN_SHARPNESS ? 'blurred' : null;
+  // A shaking hand blurs only one way, so across and down are measured apart.
+  const across = sharpness(grey, pixels.width, 1);
+  const down = sharpness(grey, pixels.width, pixels.width);
+  return Math.min(across, down) < MIN_SHARPNESS ? 'blurred' : null;
 }
 
 function toGrey({ data, width, height }: Pixels): Uint8Array {
@@ -30,29 +33,28 @@ function highlight(grey: Uint8Array): number {
 }
 
 /** That of the sharpest tile, so a leaf in focus against a soft background passes. */
-function sharpness(grey: Uint8Array, width: number): number {
+function sharpness(grey: Uint8Array, width: number, step: number): number {
   let best = 0;
   for (let top = 0; top + TILE_SIDE <= grey.length / width; top += TILE_SIDE) {
     for (let left = 0; left + TILE_SIDE <= width; left += TILE_SIDE) {
-      best = Math.max(best, tileSharpness(grey, width, top * width + left));
+      best = Math.max(
+        best,
+        tileSharpness(grey.subarray(top * width + left), width, step),
+      );
     }
   }
   return best;
 }
 
 /** Curvature over slope, which falls as edges widen and barely moves with their contrast. */
-function tileSharpness(grey: Uint8Array, width: number, corner: number): number {
+function tileSharpness(tile: Uint8Array, width: number, step: number): number {
   let curvature = 0;
   let slope = 0;
   for (let y = 1; y < TILE_SIDE - 1; y++) {
     for (let x = 1; x < TILE_SIDE - 1; x++) {
-      const at = corner + y * width + x;
-      const left = grey[at - 1];
-      const right = grey[at + 1];
-      const above = grey[at - width];
-      const below = grey[at + width];
-      curvature += (left + right + above + below - 4 * grey[at]) ** 2;
-      slope += (right - left) ** 2 + (below - above) ** 2 + NOISE_FLOOR;
+      const at = y * width + x;
+      curvature += (tile[at - step] + tile[at + step] - 2 * tile[at]) ** 2;
+      slope += (tile[at + step] - tile[at - step]) ** 2 + NOISE_FLOOR;
     }
   }
   return Math.sqrt(curvature / slope);
