@@ -47,8 +47,6 @@ type Spec<C extends Call, Input> = {
 
 export type Callable = {
   name: string;
-  access: keyof Callers;
-  limit: RateLimit;
   options?: Resources;
   run(request: CallableRequest, context: Context): Promise<unknown>;
 };
@@ -88,5 +86,5 @@ export function callable<C extends Call, Input = C['input']>(
     });
   }
 
-  return { name, access, limit, options, run };
+  return { name, options, run };
 }
