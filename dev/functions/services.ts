@@ -1,10 +1,13 @@
 import { generateKeyPairSync } from 'node:crypto';
+import { createRequire } from 'node:module';
+import path from 'node:path';
 
 import { deployedName, FUNCTIONS_REGION } from '@duocmua/domain/calls';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
 import { appleAccounts, smsGateway, smtpMailer } from '../../functions/src/clients';
+import { createClassifier } from '../../functions/src/diagnosis/classifier';
 import { LOOPBACK, PROJECT_ID } from '../ports';
 import { folderBucket } from '../standIns/folderBucket';
 
@@ -33,6 +36,11 @@ export function devServices({ ports, dataDir, clock }: Stack): Services {
       password: 'dev',
       from: 'app@duocmua.example',
     }),
+    classifier: createClassifier(
+      path.dirname(
+        createRequire(__filename).resolve('@duocmua/functions/model/card.json'),
+      ),
+    ),
     bucket: folderBucket(dataDir),
     apple: appleAccounts({
       url: `${standIns}/apple`,

@@ -1,5 +1,9 @@
+import path from 'node:path';
+
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
+
+import { createClassifier } from '../diagnosis/classifier';
 
 import { appleAccounts } from './appleAccounts';
 import { s3Bucket } from './s3Bucket';
@@ -46,6 +50,8 @@ export function realServices(app: App, values: SettingValues): Services {
       clientId: text('APPLE_CLIENT_ID'),
       privateKey: text('APPLE_PRIVATE_KEY'),
     }),
+    // The bundle runs from lib/, beside the model's folder.
+    classifier: createClassifier(path.join(__dirname, '../model')),
     clock: { now: Date.now },
     db: getFirestore(app),
     auth: getAuth(app),

@@ -1,3 +1,4 @@
+import type { Classifier } from '../diagnosis/classifier';
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 
@@ -47,5 +48,6 @@ export type Services = {
   mail: Mailer;
   bucket: Bucket;
   apple: AppleAccounts;
+  classifier: Classifier;
   settings: Settings;
 };
