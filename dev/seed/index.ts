@@ -1,0 +1,28 @@
+import { connectAdmin } from '../admin';
+import { devServices } from '../functions/services';
+import { pauseTriggers, reloadFunctions } from '../run/hub';
+
+import { seedContext } from './context';
+import { seedPeople } from './people';
+import { SEEDERS } from './seeders';
+
+import type { Layout } from '../run/layout';
+
+export async function loadSampleData(
+  { ports, dataDir }: Layout,
+  scale: number,
+): Promise<void> {
+  const admin = connectAdmin(ports);
+  const now = Date.now();
+  const services = devServices({ ports, dataDir, clock: { now: () => now } });
+  await pauseTriggers(ports);
+  try {
+    const people = await seedPeople(services);
+    for (const [name, seed] of Object.entries(SEEDERS)) {
+      await seed(seedContext(name, services, { scale, people }));
+    }
+  } finally {
+    await admin.close();
+    await reloadFunctions(ports);
+  }
+}
