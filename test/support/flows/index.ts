@@ -1,0 +1,7 @@
+export { expect } from '@playwright/test';
+
+export { testPhoto } from '../photo';
+export { unique, uniqueId, uniquePhone } from '../unique';
+
+export { test } from './fixtures';
+export { runJob, sentMail, smsCode } from './standIns';

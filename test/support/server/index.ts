@@ -1,0 +1,1 @@
+export { setUpServer } from './setUpServer';
