@@ -1,0 +1,3 @@
+import type { Seeder } from './context';
+
+export const seedForum: Seeder = async () => {};
