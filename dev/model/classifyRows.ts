@@ -1,11 +1,14 @@
 import { join } from 'node:path';
+
 import { COVERED_CROPS } from '@duocmua/domain/pests';
 import { PHOTO_LIMITS } from '@duocmua/domain/photos';
 import sharp from 'sharp';
+
 import {
   type Classification,
   createClassifier,
 } from '../../functions/src/diagnosis/classifier';
+
 import { type ManifestRow, NOT_A_CROP } from './manifest';
 
 export type ClassifiedRow = ManifestRow & Classification;

@@ -1,7 +1,10 @@
 import { COVERED_CROPS } from '@duocmua/domain/pests';
+
 import { HEALTHY } from '../../functions/src/diagnosis/classifier/verdict';
-import type { ClassifiedRow } from './classifyRows';
+
 import { NOT_A_CROP } from './manifest';
+
+import type { ClassifiedRow } from './classifyRows';
 
 export const ALL_CROPS = 'all crops';
 export const OTHER_THINGS = 'other things';

@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { dirname, resolve } from 'node:path';
+
 import Papa from 'papaparse';
 
 export type ManifestRow = {

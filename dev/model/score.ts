@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
+
 import { type ClassifiedRow, classifyRows } from './classifyRows';
 import { measure, measureCalibration } from './figures';
 import { readManifest, runOnManifest } from './manifest';

@@ -1,4 +1,5 @@
 import { COVERED_CROPS } from '@duocmua/domain/pests';
+
 import { measure, measureCalibration } from './figures';
 import { findShortfalls } from './shortfalls';
 import { figuresTable, readFiguresTable } from './tables';

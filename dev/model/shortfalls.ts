@@ -1,4 +1,5 @@
 import { COVERED_CROPS } from '@duocmua/domain/pests';
+
 import {
   ALL_CROPS,
   type Figures,

@@ -1,4 +1,3 @@
-import type { CropId } from '../crops';
 import { BANANA } from './banana';
 import { BEAN } from './bean';
 import { CASHEW } from './cashew';
@@ -10,6 +9,8 @@ import { MAIZE } from './maize';
 import { RICE_DISEASES } from './riceDiseases';
 import { RICE_INSECTS } from './riceInsects';
 import { TOMATO } from './tomato';
+
+import type { CropId } from '../crops';
 import type { Pest, PestEntry } from './types';
 
 export type { Pest } from './types';

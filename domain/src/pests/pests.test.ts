@@ -1,6 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+
 import { foldText, LANGUAGES } from '../text';
+
 import { COVERED_CROPS, findPest, PESTS } from '.';
 
 // Banned, withdrawn or proposed for withdrawal in Vietnam, then local and trade names.

@@ -2,8 +2,9 @@ import { readCard } from './card';
 import { loadNetwork } from './network';
 import { renderView } from './pixels';
 import { findFlaw, QUALITY_VIEW } from './quality';
-import type { Classification, Classifier } from './types';
 import { reachVerdict } from './verdict';
+
+import type { Classification, Classifier } from './types';
 
 export type { Classification, Classifier, RankedLabel, UnsureReason } from './types';
 

@@ -1,5 +1,6 @@
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
+
 import type { Pixels } from './pixels';
 
 /** Gives each class's logit, averaged over the views of one photo. */

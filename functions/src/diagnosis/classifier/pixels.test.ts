@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+
 import { renderView } from './pixels';
 import { findFlaw, QUALITY_VIEW } from './quality';
 

@@ -1,5 +1,5 @@
-import type { Sharp } from 'sharp';
 import type { View } from './card';
+import type { Sharp } from 'sharp';
 
 /** RGB bytes, row by row. */
 export type Pixels = { data: Uint8Array; width: number; height: number };
