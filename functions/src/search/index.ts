@@ -1,3 +1,12 @@
+import { ENTRIES } from './entries';
+import { searchPosts } from './searchPosts';
+
 import type { Feature } from '../core';
 
-export const search: Feature = {};
+export { searchEntryOf } from './entries';
+export { reindex } from './reindex';
+
+export const search: Feature = {
+  callables: [searchPosts],
+  holdings: [{ collection: ENTRIES, links: [] }],
+};

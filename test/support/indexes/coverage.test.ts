@@ -11,6 +11,10 @@ const allTopics = (...fields) => ({
   ...topics(...fields),
   queryScope: 'COLLECTION_GROUP',
 });
+const entries = (...fields) => ({
+  ...topics(...fields),
+  collectionGroup: 'searchEntries',
+});
 
 const file = {
   indexes: [topics(up('crop'), down('createdAt'))],
@@ -21,6 +25,7 @@ const file = {
       indexes: [{ order: 'ASCENDING', queryScope: 'COLLECTION_GROUP' }],
     },
     { collectionGroup: 'topics', fieldPath: 'quote', indexes: [] },
+    { collectionGroup: 'searchEntries', fieldPath: 'filters', indexes: [] },
   ],
 };
 
@@ -35,6 +40,9 @@ test.each([
   ['an overridden field across the group', allTopics(up('authorId')), true],
   ['a default that an override replaced', topics(up('authorId')), false],
   ['a field of an exempt map', topics(up('quote.text')), false],
+  ['equalities that merge', entries(up('collection'), up('terms.lua')), true],
+  ['one of them exempt', entries(up('filters.crop'), up('terms.lua')), false],
+  ['equalities with an order', entries(up('terms.lua'), down('collection')), false],
 ])('%s', (_name, needed, covered) => {
   expect(isCovered(withoutImpliedId(needed), file)).toBe(covered);
 });

@@ -14,6 +14,9 @@ type FieldOverride = {
 
 export type IndexFile = { indexes: Index[]; fieldOverrides: FieldOverride[] };
 
+// The emulator reports an equality and an ascending order alike, so these are named here.
+const EQUALITY_ONLY = ['searchEntries'];
+
 function modeOf({ order, arrayConfig }: Mode): string | undefined {
   return order ?? arrayConfig;
 }
@@ -56,8 +59,20 @@ function hasFieldIndex(needed: Index, file: IndexFile): boolean {
   );
 }
 
+/** Firestore merges single-field indexes for a query whose filters are all equalities. */
+function isMerged(needed: Index, file: IndexFile): boolean {
+  return (
+    EQUALITY_ONLY.includes(needed.collectionGroup) &&
+    needed.fields.every(
+      field =>
+        field.order === 'ASCENDING' &&
+        hasFieldIndex({ ...needed, fields: [field] }, file),
+    )
+  );
+}
+
 export function isCovered(needed: Index, file: IndexFile): boolean {
-  if (needed.fields.length === 0) {
+  if (needed.fields.length === 0 || isMerged(needed, file)) {
     return true;
   }
   return needed.fields.length === 1 && needed.fields[0].fieldPath !== '__name__'

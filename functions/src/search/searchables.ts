@@ -1,0 +1,6 @@
+import { TOPIC_SEARCH } from '@duocmua/domain/forum';
+
+import type { Post } from './entries';
+import type { Searchable } from '@duocmua/domain/search';
+
+export const SEARCHABLES: Searchable<Post, unknown>[] = [TOPIC_SEARCH];

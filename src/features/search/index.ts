@@ -1,0 +1,2 @@
+export { NoMatch } from './components/NoMatch';
+export { defineSearch } from './services/defineSearch';
