@@ -151,5 +151,89 @@ service cloud.firestore {
     match /notices/{id} {
       allow read: if isUser(resource.data.userId);
     }
+
+    // ---- Diagnoses, questions and follow-ups ----
+
+    match /diagnoses/{id} {
+      allow read: if isUser(resource.data.userId)
+        && (resource.data.discardAt == null || resource.data.discardAt > request.time);
+      allow delete: if mayWrite() && isUser(resource.data.userId);
+    }
+
+    function mayReadQuestion(question) {
+      return (hasAccount() && isUser(question.askerId))
+        || (hasRole('expert') && !account().banned && question.crop in account().crops);
+    }
+
+    match /questions/{id} {
+      function hasOwnAsker(question) {
+        return isUser(question.askerId)
+          && question.askerName == account().displayName
+          && question.askerAvatarUrl == account().avatarUrl
+          && question.place == {
+            'province': account().province, 'formerProvince': account().formerProvince
+          };
+      }
+
+      function isNew(question) {
+        return question.state == 'open' && question.isFinal == false
+          && question.createdAt == request.time && question.openFrom == request.time
+          && [
+            question.expertId, question.expertName, question.expertAvatarUrl, question.claimedAt,
+            question.answer, question.answeredAt, question.revisedAt,
+            question.closedAt, question.closedBy
+          ].hasOnly([null]);
+      }
+
+      // The server wrote this hand-off, so neither the result nor its photo can be forged.
+      function isHandedOff(question) {
+        let diagnosis = get(pathTo('diagnoses', question.diagnosisId)).data;
+        return isUser(diagnosis.userId) && diagnosis.handOff == {
+          'questionId': id, 'photoUrl': question.photoUrls[0], 'summary': question.diagnosis
+        };
+      }
+
+      allow read: if mayReadQuestion(resource.data);
+      allow create: if mayWrite() && isId(id)
+        && hasExactly(incoming(), [
+          'askerId', 'askerName', 'askerAvatarUrl', 'place', 'crop', 'text', 'photoUrls',
+          'diagnosisId', 'diagnosis', 'createdAt', 'state', 'expertId', 'expertName',
+          'expertAvatarUrl', 'claimedAt', 'openFrom', 'answer', 'answeredAt', 'revisedAt',
+          'isFinal', 'closedAt', 'closedBy'
+        ])
+        && hasOwnAsker(incoming()) && isNew(incoming())
+        && isCrop(incoming().crop) && isText(incoming().text, 10, 2000)
+        && isPhotoList(incoming().photoUrls, 4)
+        && (incoming().diagnosisId == null
+          ? incoming().diagnosis == null
+          : isId(incoming().diagnosisId) && isHandedOff(incoming()));
+    }
+
+    match /followUps/{id} {
+      function questionOf(followUp) {
+        return get(pathTo('questions', followUp.questionId)).data;
+      }
+
+      // The 14 days and the 48 hours hold here too, whether or not a job has run.
+      function takesPart(question) {
+        let since = question.answeredAt == null ? question.createdAt : question.answeredAt;
+        return question.state != 'closed' && request.time < since + duration.value(14, 'd')
+          && mayReadQuestion(question)
+          && (isUser(question.askerId) || (isUser(question.expertId)
+            && (question.state == 'answered'
+              || request.time < question.claimedAt + duration.value(48, 'h'))));
+      }
+
+      allow read: if mayReadQuestion(questionOf(resource.data));
+      allow create: if mayWrite()
+        && hasExactly(incoming(), [
+          'authorId', 'authorName', 'authorAvatarUrl', 'authorIsExpert',
+          'questionId', 'text', 'photoUrls', 'createdAt'
+        ])
+        && hasOwnByline(incoming()) && incoming().createdAt == request.time
+        && isPhotoList(incoming().photoUrls, 4)
+        && isText(incoming().text, incoming().photoUrls.size() > 0 ? 0 : 1, 2000)
+        && isId(incoming().questionId) && takesPart(questionOf(incoming()));
+    }
   }
 }
