@@ -1,0 +1,55 @@
+export {
+  biggestMovers,
+  boardRows,
+  changeBetween,
+  changeOf,
+  isStale,
+  lastSheet,
+  searchRows,
+} from './board';
+export { deletePriceSchema, publishPricesSchema, reviewPricesSchema } from './calls';
+export type { DeletePrice, PriceReview, PublishPrices, ReviewPrices } from './calls';
+export {
+  cleanLine,
+  formatQuote,
+  parseItemName,
+  parsePriceDay,
+  parseQuote,
+  parseSource,
+  quoteOf,
+  resolveItem,
+} from './fields';
+export { correctionSchema, priceFormSchema } from './forms';
+export type { PriceForm } from './forms';
+export {
+  chartedPoints,
+  extremesOf,
+  historyRows,
+  isSamePoint,
+  keptPoints,
+  latestRow,
+  pointOf,
+  seriesOf,
+  windowStart,
+} from './history';
+export { boardId, isSeriesId, itemId, recordId, seriesIdOf } from './ids';
+export type { BoardRef } from './ids';
+export { indexItems } from './itemIndex';
+export type { ItemIndex } from './itemIndex';
+export { CATALOGUE, itemName } from './items';
+export { PRICE_LIMITS } from './limits';
+export { mergeRecords, newItemConcerns } from './review';
+export type { Concern } from './review';
+export { PRICE_CATEGORIES } from './types';
+export type {
+  ItemRef,
+  PriceBoard,
+  PriceCategory,
+  PriceHistory,
+  PricePoint,
+  PriceRecord,
+  PriceRow,
+  Quote,
+  Series,
+} from './types';
+export { fitsUnit, parseUnit, pricePerKg, unitName } from './units';
