@@ -1,0 +1,2 @@
+export { MoversCard } from './components/MoversCard';
+export { useMovers } from './hooks/useMovers';
