@@ -1,0 +1,11 @@
+export { adviceFor } from './advice';
+export type { AdviceRule, Finding } from './advice';
+export type * from './forecast';
+export { FORECAST_DAYS, FORECAST_LIFE_MS } from './limits';
+export { outlookAt } from './outlook';
+export type { Outlook } from './outlook';
+export { kmBetween, placeNear, roundPoint } from './points';
+export { skyOf } from './sky';
+export type { Sky } from './sky';
+export { sprayHours, sprayWindows } from './spraying';
+export type { SprayHour, SprayRating, SprayWindow } from './spraying';
