@@ -6,7 +6,12 @@ import { deployedName, FUNCTIONS_REGION } from '@duocmua/domain/calls';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
-import { appleAccounts, smsGateway, smtpMailer } from '../../functions/src/clients';
+import {
+  appleAccounts,
+  openMeteo,
+  smsGateway,
+  smtpMailer,
+} from '../../functions/src/clients';
 import { createClassifier } from '../../functions/src/diagnosis/classifier';
 import { LOOPBACK, PROJECT_ID } from '../ports';
 import { folderBucket } from '../standIns/folderBucket';
@@ -41,6 +46,7 @@ export function devServices({ ports, dataDir, clock }: Stack): Services {
         createRequire(__filename).resolve('@duocmua/functions/model/card.json'),
       ),
     ),
+    forecast: openMeteo({ url: `${standIns}/forecast` }),
     bucket: folderBucket(dataDir),
     apple: appleAccounts({
       url: `${standIns}/apple`,

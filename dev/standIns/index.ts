@@ -5,6 +5,7 @@ import { text } from 'node:stream/consumers';
 import { LOOPBACK } from '../ports';
 
 import { appleRoute } from './apple';
+import { forecastRoute } from './forecast';
 import { mailInbox } from './mail';
 import { photosRoute } from './photos';
 import { smsRoute } from './sms';
@@ -44,6 +45,7 @@ export async function startStandIns({
   );
   const routes: Record<string, Route> = {
     '/apple': appleRoute(log),
+    '/forecast': forecastRoute,
     '/mail': mail.route,
     '/photos': photosRoute(dataDir),
     '/sms': smsRoute(log),

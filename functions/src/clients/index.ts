@@ -1,4 +1,5 @@
 export { appleAccounts } from './appleAccounts';
+export { openMeteo } from './openMeteo';
 export { realServices } from './realServices';
 export { s3Bucket } from './s3Bucket';
 export { SECRET_NAMES, SETTING_NAMES } from './settings';

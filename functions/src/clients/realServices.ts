@@ -6,6 +6,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { createClassifier } from '../diagnosis/classifier';
 
 import { appleAccounts } from './appleAccounts';
+import { openMeteo } from './openMeteo';
 import { s3Bucket } from './s3Bucket';
 import { settingsReader } from './settings';
 import { smsGateway } from './smsGateway';
@@ -50,6 +51,7 @@ export function realServices(app: App, values: SettingValues): Services {
       clientId: text('APPLE_CLIENT_ID'),
       privateKey: text('APPLE_PRIVATE_KEY'),
     }),
+    forecast: openMeteo({ url: address('FORECAST_URL') }),
     // The bundle runs from lib/, beside the model's folder.
     classifier: createClassifier(path.join(__dirname, '../model')),
     clock: { now: Date.now },

@@ -18,6 +18,7 @@ export const SETTING_NAMES = [
   'APPLE_TEAM_ID',
   'APPLE_KEY_ID',
   'APPLE_CLIENT_ID',
+  'FORECAST_URL',
 ] as const;
 
 export const SECRET_NAMES = [

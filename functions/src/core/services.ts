@@ -1,4 +1,5 @@
 import type { Classifier } from '../diagnosis/classifier';
+import type { Point, Series } from '@duocmua/domain/weather';
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 
@@ -28,6 +29,11 @@ export type AppleAccounts = {
   revoke(authorizationCode: string): Promise<'revoked' | 'codeRefused'>;
 };
 
+export type Forecaster = {
+  /** Seven days from this morning. Rejects when there is no sound answer in time. */
+  at(point: Point): Promise<Series>;
+};
+
 export type Settings = {
   photoBaseUrl: string;
   /** Where the public pages are served. Printed QR codes hold it. */
@@ -49,5 +55,6 @@ export type Services = {
   bucket: Bucket;
   apple: AppleAccounts;
   classifier: Classifier;
+  forecast: Forecaster;
   settings: Settings;
 };
