@@ -1,4 +1,6 @@
 export { FormPage } from './components/FormPage';
+export { SendStatus } from './components/SendStatus';
 export { useDraftForm } from './hooks/useDraftForm';
 export type { DraftForm } from './hooks/useDraftForm';
+export { storedDraft } from './services/draftKeeper';
 export type { Sending } from './services/sendDraft';

@@ -16,6 +16,11 @@ function newDraft<Values>(values: Values): Draft<Values> {
   return { id: newId(), values, uploads: {}, wasSent: false };
 }
 
+/** Where a form's draft is kept, for a screen that leads back to it. */
+export function storedDraft<Values>(name: string): LocalValue<Draft<Values> | null> {
+  return { name: `drafts/${name}`, scope: 'personal', initial: null };
+}
+
 export type DraftKeeper<Values> = {
   get(): Draft<Values>;
   save(changes: Partial<Draft<Values>>): Promise<void>;
@@ -32,11 +37,7 @@ export function createKeeper<Values>(
   name: string,
   defaults: Values,
 ): DraftKeeper<Values> {
-  const stored: LocalValue<Draft<Values> | null> = {
-    name: `drafts/${name}`,
-    scope: 'personal',
-    initial: null,
-  };
+  const stored = storedDraft<Values>(name);
   // Fixed now: the last save can come after a sign-out.
   const { uid } = currentViewer();
   let draft = newDraft(defaults);
