@@ -24,7 +24,14 @@ export { fetchDoc, fetchGuardedDoc, fetchPage } from './firestore/fetch';
 export { PAGE_SIZE } from './firestore/query';
 export type { Filter, Page, RowQuery } from './firestore/query';
 export { watchDoc, watchRows } from './firestore/watch';
-export { changeDoc, createDoc, removeDoc, saveDoc, serverTime } from './firestore/write';
+export {
+  changeDoc,
+  createDoc,
+  mergeDocs,
+  removeDoc,
+  saveDoc,
+  serverTime,
+} from './firestore/write';
 export { newId } from './ids';
 export { defineSource } from './reads/sources';
 export {
@@ -33,6 +40,7 @@ export {
   patchValue,
   putValue,
   refreshSources,
+  savedValue,
 } from './reads/updates';
 export { useList } from './reads/useList';
 export { useRead } from './reads/useRead';

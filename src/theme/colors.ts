@@ -35,6 +35,8 @@ export const colors = {
   outline: slate[500],
   /** Behind a camera, a photo viewer or a toast. */
   night: slate[900],
+  /** The sun and lightning in a drawing of the sky. Never text. */
+  sun: '#FFC53D',
   clear: 'transparent',
   scrim: 'rgba(15, 24, 18, 0.55)',
 

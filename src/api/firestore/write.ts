@@ -7,6 +7,7 @@ import {
   serverTimestamp,
   setDoc,
   updateDoc,
+  writeBatch,
 } from 'firebase/firestore/lite';
 
 import { attempt, withRetries } from '../attempts';
@@ -59,6 +60,18 @@ export function saveDoc(path: string, data: DocumentData): Promise<void> {
 
 export function changeDoc(path: string, changes: DocumentData): Promise<void> {
   return write(path, ref => updateDoc(ref, changes));
+}
+
+/** Sets these fields in several documents, given by path: all of them or none. */
+export function mergeDocs(documents: Record<string, DocumentData>): Promise<void> {
+  const paths = Object.keys(documents);
+  return write(paths[0], ({ firestore }) => {
+    const batch = writeBatch(firestore);
+    paths.forEach(path =>
+      batch.set(doc(firestore, path), documents[path], { merge: true }),
+    );
+    return batch.commit();
+  });
 }
 
 export function removeDoc(path: string): Promise<void> {

@@ -1,7 +1,7 @@
 import { current } from '@reduxjs/toolkit';
 
 import { connection } from '../connection';
-import { changeStored, folderOf } from '../storage/stored';
+import { changeStored, folderOf, loadStored } from '../storage/stored';
 import { currentViewer } from '../viewer';
 
 import { copyKey, saveCopy, savedAddresses } from './copies';
@@ -31,6 +31,14 @@ export async function loadSource<Args, Value>(
   args: NoInfer<Args>,
 ): Promise<Value> {
   return (await fetchCopy(addressOf(source, args), null, false)).value as Value;
+}
+
+/** What the phone holds, however old, with no request. Undefined if it holds nothing. */
+export async function savedValue<Args, Value>(
+  source: Source<Args, Value>,
+  args: NoInfer<Args>,
+): Promise<Value | undefined> {
+  return (await loadStored<Copy<Value>>(copyKey(addressOf(source, args))))?.value;
 }
 
 /** Hands over a value already in hand, such as a list's row for its detail screen. */

@@ -1,8 +1,7 @@
-import { MINUTE_MS } from '@duocmua/domain/dates';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useNow } from '@/hooks/useNow';
 import { useFailureText, useFormat } from '@/i18n';
 import { colors, radius, space } from '@/theme';
 
@@ -35,11 +34,7 @@ export function SavedCopyBanner({
   const { t } = useTranslation();
   const format = useFormat();
   const failureText = useFailureText();
-  const [now, setNow] = useState(Date.now);
-  useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), MINUTE_MS);
-    return () => clearInterval(timer);
-  }, []);
+  const now = useNow();
   return (
     <Row role="status" gap="md" style={[styles.band, compact && styles.compact]}>
       <Icon icon={FAILURE_LOOKS[failure.kind].icon} size="sm" color="green" />
