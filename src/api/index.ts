@@ -18,6 +18,7 @@ export {
   sweepPhotos,
 } from './drafts/keptPhotos';
 export type { DraftPhoto } from './drafts/keptPhotos';
+export { photosReady, whilePreparing } from './drafts/preparing';
 export { uploadPhotos, withdrawPhotos } from './drafts/uploadPhotos';
 export { FailureError, isLinkFailure, toFailure } from './failure';
 export { fetchDoc, fetchGuardedDoc, fetchPage } from './firestore/fetch';

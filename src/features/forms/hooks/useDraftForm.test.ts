@@ -1,7 +1,7 @@
 import { act, renderHook } from '@testing-library/react-native';
 import { z } from 'zod';
 
-import { clearAfter, FailureError, keepPhoto, setViewer } from '@/api';
+import { clearAfter, FailureError, keepPhoto, setViewer, whilePreparing } from '@/api';
 
 import { startApi } from '../../../../test/app/startApi';
 
@@ -93,4 +93,15 @@ test('a discarded draft is gone', async () => {
   await act(async () => form.result.current.discard());
   form.close();
   expect((await openForm()).result.current.isRestored).toBe(false);
+});
+
+test('a form sent while a photo is being prepared waits for it', async () => {
+  const form = await openForm();
+  await form.type('title', 'Lúa vàng lá');
+  whilePreparing(async () => {
+    await new Promise(resolve => setTimeout(resolve, 20));
+    form.result.current.form.setValue('photos', [await keepPhoto('AAAA')]);
+  });
+  await form.submit();
+  expect(write.mock.calls[0][2]).toHaveLength(1);
 });

@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
-import { FailureError, useAction, withdrawPhotos } from '@/api';
+import { FailureError, photosReady, useAction, withdrawPhotos } from '@/api';
 
 import { createKeeper } from '../services/draftKeeper';
 import { sendDraft } from '../services/sendDraft';
@@ -61,8 +61,9 @@ export function useDraftForm<Input extends FieldValues, Output, Result>({
     await keeper.clear();
   }
 
-  const sending = useAction(() =>
-    handleSubmit(
+  const sending = useAction(async () => {
+    await photosReady();
+    await handleSubmit(
       async values => {
         Keyboard.dismiss();
         await keeper.save({ values: getValues() });
@@ -78,8 +79,8 @@ export function useDraftForm<Input extends FieldValues, Output, Result>({
         // The field at fault may be scrolled out of sight.
         throw new FailureError('invalid', fault('forms.checkFields'));
       },
-    )(),
-  );
+    )();
+  });
   const { clearFailure } = sending;
 
   useEffect(() => {

@@ -1,6 +1,7 @@
 import { fault } from '@duocmua/domain/faults';
 import { useState } from 'react';
 
+import { whilePreparing } from '@/api';
 import { useDevice } from '@/device';
 import { useStableCallback } from '@/hooks/useStableCallback';
 
@@ -48,13 +49,15 @@ export function usePhotoPicker(
     clearRemarks();
     const result = await open().catch(() => setLastFault(fault('photos.failed')));
     if (result?.status === 'picked') {
-      setIsBusy(true);
-      const kept = await keepPicked(images, result.uris, room);
-      setIsBusy(false);
-      setLastFault(kept.fault);
-      if (kept.photos.length > 0) {
-        deliver(kept.photos);
-      }
+      await whilePreparing(async () => {
+        setIsBusy(true);
+        const kept = await keepPicked(images, result.uris, room);
+        setIsBusy(false);
+        setLastFault(kept.fault);
+        if (kept.photos.length > 0) {
+          deliver(kept.photos);
+        }
+      });
     }
   }
 
