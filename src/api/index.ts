@@ -19,7 +19,7 @@ export {
 } from './drafts/keptPhotos';
 export type { DraftPhoto } from './drafts/keptPhotos';
 export { photosReady, whilePreparing } from './drafts/preparing';
-export { uploadPhotos, withdrawPhotos } from './drafts/uploadPhotos';
+export { UPLOAD_DEADLINE_MS, uploadPhotos, withdrawPhotos } from './drafts/uploadPhotos';
 export { FailureError, isLinkFailure, toFailure } from './failure';
 export { fetchDoc, fetchGuardedDoc, fetchPage } from './firestore/fetch';
 export { PAGE_SIZE } from './firestore/query';

@@ -13,7 +13,7 @@ type UploadEvents = {
 };
 
 // The largest photo allowed takes about a minute on poor 3G.
-const DEADLINE_MS = 90_000;
+export const UPLOAD_DEADLINE_MS = 90_000;
 
 /** One at a time, since a weak link finishes none of several. Answers the addresses in order. */
 export async function uploadPhotos(
@@ -29,7 +29,7 @@ export async function uploadPhotos(
         onProgress?.((index + fraction) / photos.length);
       report(0);
       url = await withRetries(() =>
-        attempt(() => connection().mediaStore.put(file, report), DEADLINE_MS),
+        attempt(() => connection().mediaStore.put(file, report), UPLOAD_DEADLINE_MS),
       );
       await onUploaded?.(photo.id, url);
       report(1);

@@ -9,4 +9,5 @@ export { PhotoViewer } from './components/PhotoViewer';
 export { PickerRemarks } from './components/PickerRemarks';
 export { useAttachedPhotos } from './hooks/useAttachedPhotos';
 export { usePhotoPicker } from './hooks/usePhotoPicker';
+export type { PhotoPicker } from './hooks/usePhotoPicker';
 export { draftPhotos } from './services/draftPhotos';
