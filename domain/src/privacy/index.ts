@@ -1,4 +1,11 @@
-import { DAY_MS } from '../dates';
-
-/** How long a user can cancel their deletion request. */
-export const DELETION_GRACE_MS = 7 * DAY_MS;
+export {
+  cancelDeadline,
+  DELETION_DAYS,
+  DELETION_GRACE_MS,
+  isPastCancelling,
+  PURGE_HOUR,
+  purgeDay,
+} from './deletion';
+export type { CancelDeletion, RequestDeletion } from './deletion';
+export { joinExport } from './export';
+export type { ExportCursor, ExportMyData, ExportPart, HeldRecord } from './export';
