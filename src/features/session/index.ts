@@ -1,2 +1,7 @@
 export { useHasRole, useMember, useMemberId, useOptionalMember } from './hooks/useMember';
-export { followViewer, restoreViewer } from './services/followViewer';
+export {
+  followViewer,
+  patchAccount,
+  restoreViewer,
+  signInAs,
+} from './services/followViewer';

@@ -1,23 +1,43 @@
+import { useDrawerStatus } from '@react-navigation/drawer';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Header, LanguageSwitch, Page } from '@/components/ui';
+import { Column, LanguageSwitch, Page } from '@/components/ui';
+import { AccountPanel, MenuHeader } from '@/features/account';
 
 import { MenuGroup } from './MenuGroup';
 
 import type { ReactElement } from 'react';
 
-export function LeftMenu(): ReactElement {
+const SLIDE_OUT_MS = 500;
+
+function useIsOnScreen(isOpen: boolean): boolean {
+  const [lingers, setLingers] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setLingers(isOpen), isOpen ? 0 : SLIDE_OUT_MS);
+    return () => clearTimeout(timer);
+  }, [isOpen]);
+  return isOpen || lingers;
+}
+
+/** A closed drawer only moves aside, where a screen reader or the Tab key would still find it. */
+export function LeftMenu(): ReactElement | null {
   const { t } = useTranslation();
+  const isOpen = useDrawerStatus() === 'open';
+  if (!useIsOnScreen(isOpen)) {
+    return null;
+  }
   return (
-    <>
-      <Header title={t('common.appName')} />
+    <Column fill gap="none" role="navigation" aria-hidden={!isOpen}>
+      <MenuHeader />
       <Page>
+        <AccountPanel />
         <MenuGroup section="work" />
         <MenuGroup section="mine" title={t('shell.menu.mine')} />
         <MenuGroup section="account" title={t('shell.menu.account')} />
         <MenuGroup section="about" title={t('shell.menu.about')} />
         <LanguageSwitch />
       </Page>
-    </>
+    </Column>
   );
 }

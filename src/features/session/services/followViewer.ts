@@ -1,4 +1,4 @@
-import { DELETION_GRACE_MS } from '@duocmua/domain/privacy';
+import { isPastCancelling } from '@duocmua/domain/privacy';
 
 import {
   changeLocal,
@@ -7,6 +7,7 @@ import {
   GUEST,
   loadLocal,
   setViewer,
+  signInWithToken,
   sweepPhotos,
   watchUser,
 } from '@/api';
@@ -15,12 +16,15 @@ import { followAccount } from './followAccount';
 
 import type { LocalValue, Viewer } from '@/api';
 import type { Unsubscribe } from '@/device';
+import type { Account, Member } from '@duocmua/domain/accounts';
 
 const lastViewer: LocalValue<Viewer> = {
   name: 'viewer',
   scope: 'public',
   initial: GUEST,
 };
+
+let arriving: Account | null = null;
 
 function publish(viewer: Viewer): void {
   setViewer(viewer);
@@ -32,6 +36,20 @@ export async function restoreViewer(): Promise<void> {
   setViewer(await loadLocal(lastViewer));
 }
 
+/** The record comes with the token, so the next screen needn't wait for the listener. */
+export function signInAs(account: Account, token: string): Promise<void> {
+  arriving = account;
+  return signInWithToken(token);
+}
+
+/** Shows a change that the server has accepted, however late the listener reports it. */
+export function patchAccount(id: string, changes: Partial<Member>): void {
+  const { uid, account } = currentViewer();
+  if (account?.id === id) {
+    publish({ uid, account: { ...account, ...changes } as Account });
+  }
+}
+
 /** Keeps the viewer in step with Auth and with the account record. */
 export function followViewer(): Unsubscribe {
   let stopAccount: Unsubscribe | undefined;
@@ -39,9 +57,10 @@ export function followViewer(): Unsubscribe {
     const before = currentViewer();
     stopAccount?.();
     if (uid !== before.uid) {
-      publish({ uid, account: null });
+      publish({ uid, account: arriving?.id === uid ? arriving : null });
+      arriving = null;
       if (before.uid) {
-        clearAfter(before.uid, { isGone: isPastCancelling(before.account) });
+        clearAfter(before.uid, { isGone: isPastCancelling(before.account, Date.now()) });
       }
     }
     if (uid) {
@@ -53,8 +72,4 @@ export function followViewer(): Unsubscribe {
     stopUser();
     stopAccount?.();
   };
-}
-
-function isPastCancelling(account: Viewer['account']): boolean {
-  return Date.now() >= (account?.deletionRequestedAt ?? Infinity) + DELETION_GRACE_MS;
 }

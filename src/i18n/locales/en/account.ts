@@ -1,7 +1,97 @@
 import type { English } from '../../types';
 
 export const account: English<'account'> = {
+  signIn: {
+    tagline: 'A farmer’s companion, from sowing to a good price.',
+    phone: 'Phone number',
+    phoneHint:
+      'We will text a code to this number. If you have no account yet, start here too.',
+    phoneExample: 'Such as 0912 345 678',
+    sendCode: 'Text me a code',
+    or: 'or',
+    google: 'Continue with Google',
+    apple: 'Continue with Apple',
+    opening: 'Opening your account…',
+    openingHint: 'If this takes long, check your connection. The app keeps trying.',
+    otherAccount: 'Use another number or account',
+    welcome: 'Welcome, {{name}}!',
+  },
+  code: {
+    title: 'Enter your code',
+    label: 'Sign-in code',
+    sentTo: 'We texted a {{length}}-digit code to',
+    changeNumber: 'Change',
+    resend: 'Send a new code',
+    resendIn: 'New code in {{seconds}} s',
+    resent: 'Code sent',
+    keepSecret:
+      'The code works for {{minutes}} minutes. Never give it to anyone, even if they say they work for Được Mùa.',
+  },
+  referral: {
+    question: 'Did someone invite you?',
+    why: 'If so, enter their code. If not, tap Skip.',
+    label: 'Referral code',
+    hint: '{{length}} letters and digits. It can’t be added later.',
+    linked: 'You were invited by {{name}}',
+  },
+  setup: {
+    header: 'Create your account',
+    title: 'A little about you',
+    why: 'So that Được Mùa shows the prices and weather where you farm.',
+    accept: 'I have read and accept the Terms of use and the Privacy notice.',
+    finish: 'Finish',
+  },
+  profile: {
+    title: 'Profile',
+    edit: 'Edit profile',
+    name: 'Display name',
+    nameHint: 'People see this name on what you post.',
+    nameExample: 'Such as Nguyễn Văn Ba',
+    avatar: 'Profile photo',
+    changeAvatar: 'Change',
+    removeAvatar: 'Remove',
+    crops: 'Main crops',
+    cropsHint: 'Choose {{min}} to {{max}}.',
+    joined: 'Joined {{day}}',
+    editor: 'Editor',
+  },
+  signOut: {
+    label: 'Sign out',
+    question: 'Sign out on this phone?',
+    effect: 'Drafts and unsent replies are kept until you sign in again.',
+    done: 'Signed out',
+  },
+  referrals: {
+    title: 'Referrals',
+    yourCode: 'Your referral code',
+    copied: 'Referral code copied',
+    invitation:
+      'Try the Được Mùa app for farm prices, the weather and free advice from experts. When you sign up, enter my referral code: {{code}}',
+    people_one: '{{count}} person',
+    people_other: '{{count}} people',
+    total_one: '{{count}} person used your code',
+    total_other: '{{count}} people used your code',
+    none: 'Nobody has used your code yet',
+    noneAdvice:
+      'Share it with other farmers. Whoever enters it at sign-up is listed here.',
+  },
+  menu: {
+    guest: {
+      title: 'Welcome!',
+      text: 'Sign in to ask experts, diagnose pests, buy and sell. A phone number is all you need.',
+    },
+    unfinished: {
+      title: 'Nearly there',
+      text: 'Add your name, province and crops to finish signing up.',
+    },
+  },
+  standing: {
+    banned: 'Your account is banned',
+    bannedEffect: 'You can still read, but not post or send.',
+    seeRequest: 'See the request',
+  },
   fault: {
+    terms: 'Tick this box to create your account.',
     notAMobile: 'Enter a Vietnamese mobile number of 10 digits, such as 0912 345 678.',
     landline: 'A landline cannot receive texts. Enter a mobile number.',
     oldNumber: 'This is an old 11-digit number. Enter the new one, with 10 digits.',

@@ -1,0 +1,2 @@
+export { AccountPanel } from './components/menu/AccountPanel';
+export { MenuHeader } from './components/menu/MenuHeader';
