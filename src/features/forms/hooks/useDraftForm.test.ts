@@ -72,6 +72,16 @@ test('a double tap sends once, and an invalid form not at all', async () => {
   expect(write).toHaveBeenCalledTimes(1);
 });
 
+test('a refused form tells its fields what is wrong', async () => {
+  const form = await openForm();
+  const callback = jest.fn();
+  form.result.current.form.subscribe({ formState: { errors: true }, callback });
+  await form.submit();
+  expect(callback).toHaveBeenLastCalledWith(
+    expect.objectContaining({ isSubmitted: true, errors: { title: expect.anything() } }),
+  );
+});
+
 test("a draft waits for its owner through a sign-out, and the next user doesn't see it", async () => {
   const form = await openForm();
   await keepPhoto('dropped');

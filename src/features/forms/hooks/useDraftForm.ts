@@ -63,6 +63,7 @@ export function useDraftForm<Input extends FieldValues, Output, Result>({
 
   const sending = useAction(async () => {
     await photosReady();
+    let isRefused = false;
     await handleSubmit(
       async values => {
         Keyboard.dismiss();
@@ -75,11 +76,13 @@ export function useDraftForm<Input extends FieldValues, Output, Result>({
         await forget();
         onSent(result);
       },
-      () => {
-        // The field at fault may be scrolled out of sight.
-        throw new FailureError('invalid', fault('forms.checkFields'));
-      },
+      // A throw from here would keep the form from marking its fields.
+      () => (isRefused = true),
     )();
+    if (isRefused) {
+      // The field at fault may be scrolled out of sight.
+      throw new FailureError('invalid', fault('forms.checkFields'));
+    }
   });
   const { clearFailure } = sending;
 
