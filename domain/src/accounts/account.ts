@@ -28,6 +28,8 @@ export type Standing = {
   unreadNotices: number;
   banned: boolean;
   pausedUntil: number | null;
+  /** Whom they have blocked. Absent until they first block someone. */
+  blockedIds?: string[];
   createdAt: number;
   deletionRequestedAt: number | null;
 };

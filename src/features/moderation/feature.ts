@@ -1,6 +1,6 @@
 import type { AppFeature } from '@/types/routes';
 
-type ModerationRoutes = { ReportQueue: undefined };
+type ModerationRoutes = { ReportQueue: undefined; CommunityRules: undefined };
 
 declare module '@/types/routes' {
   interface Routes extends ModerationRoutes {}

@@ -15,7 +15,7 @@ type FieldOverride = {
 export type IndexFile = { indexes: Index[]; fieldOverrides: FieldOverride[] };
 
 // The emulator reports an equality and an ascending order alike, so these are named here.
-const EQUALITY_ONLY = ['searchEntries'];
+const EQUALITY_ONLY = ['searchEntries', 'memberNames'];
 
 function modeOf({ order, arrayConfig }: Mode): string | undefined {
   return order ?? arrayConfig;

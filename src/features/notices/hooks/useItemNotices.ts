@@ -1,0 +1,37 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import { useViewer } from '@/api';
+import { useDevice } from '@/device';
+import { useMemberId } from '@/features/session';
+
+import { holdOpen, keepRead } from '../services/itemInView';
+import { askOnce } from '../services/permission';
+
+type Options = {
+  /** The member now waits for someone's answer, so asking to notify them makes sense. */
+  awaitsAnswer?: boolean;
+};
+
+/** For an item's screen: while it is open, its notices are read and raise no notification. */
+export function useItemNotices(targetId: string, { awaitsAnswer }: Options = {}): void {
+  const { notifier } = useDevice();
+  const uid = useMemberId();
+  const isFocused = useIsFocused();
+  const mayHaveUnread = useViewer(
+    ({ account }) => isFocused && Boolean(account?.unreadNotices),
+  );
+
+  useEffect(() => (isFocused ? holdOpen(targetId) : undefined), [isFocused, targetId]);
+
+  useEffect(
+    () => (uid && mayHaveUnread ? keepRead(uid, targetId) : undefined),
+    [uid, mayHaveUnread, targetId],
+  );
+
+  useEffect(() => {
+    if (awaitsAnswer) {
+      askOnce(notifier);
+    }
+  }, [awaitsAnswer, notifier]);
+}

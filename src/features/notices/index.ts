@@ -1,0 +1,1 @@
+export { useItemNotices } from './hooks/useItemNotices';
