@@ -152,6 +152,211 @@ service cloud.firestore {
       allow read: if isUser(resource.data.userId);
     }
 
+    // ---- Moderation ----
+
+    function hasBlocked(userId, blockedId) {
+      return exists(pathTo('blocks', userId + '_' + blockedId));
+    }
+
+    match /blocks/{id} {
+      function isNewBlock(block) {
+        return hasExactly(block, [
+            'userId', 'blockedId', 'blockedName', 'blockedAvatarUrl', 'createdAt'
+          ])
+          && isUser(block.userId) && isId(block.blockedId) && !isUser(block.blockedId)
+          && id == block.userId + '_' + block.blockedId
+          && exists(pathTo('users', block.blockedId))
+          && isText(block.blockedName, 2, 50)
+          && (block.blockedAvatarUrl == null || isPhoto(block.blockedAvatarUrl))
+          && block.createdAt == request.time;
+      }
+
+      allow read: if isUser(resource.data.userId);
+      allow create: if mayWrite() && isNewBlock(incoming())
+        && account().get('blockedIds', []).size() < 500;
+      allow delete: if mayWrite() && isUser(resource.data.userId);
+    }
+
+    match /reports/{id} {
+      function isAnothersPost(type, postId) {
+        let collections = { 'topic': 'topics', 'reply': 'replies', 'listing': 'listings' };
+        let post = get(pathTo(collections[type], postId)).data;
+        return !isUser(type == 'listing' ? post.sellerId : post.authorId);
+      }
+
+      function isNewReport(report) {
+        return hasExactly(report, [
+            'targetType', 'targetId', 'reporterId', 'reason', 'resolved', 'createdAt'
+          ])
+          && isUser(report.reporterId) && isId(report.targetId)
+          && id == [report.reporterId, report.targetType, report.targetId].join('_')
+          && report.reason in ['scam', 'harmful', 'abuse', 'spam', 'other']
+          && report.resolved == false && report.createdAt == request.time
+          && isAnothersPost(report.targetType, report.targetId);
+      }
+
+      // No update or delete, or the same people could hide a restored post again.
+      allow get: if isUser(resource.data.reporterId);
+      allow create: if mayWrite() && isNewReport(incoming());
+    }
+
+    match /reportedPosts/{id} {
+      allow read: if hasRole('editor');
+    }
+
+    match /auditLog/{id} {
+      allow read: if hasRole('editor');
+    }
+
+    // ---- Forum ----
+
+    function mayReadPost() {
+      return hasAccount() && (resource.data.status == 'visible'
+        || isUser(resource.data.authorId) || hasRole('editor'));
+    }
+
+    function mayDeletePost() {
+      return mayWrite() && isUser(resource.data.authorId);
+    }
+
+    function isNewPost(post, ownKeys) {
+      return hasExactly(post, ownKeys.concat([
+          'authorId', 'authorName', 'authorAvatarUrl', 'authorIsExpert', 'body', 'photoUrls',
+          'likeCount', 'status', 'hiddenReason', 'createdAt'
+        ]))
+        && hasOwnByline(post) && isPhotoList(post.photoUrls, 4)
+        && post.likeCount == 0 && post.status == 'visible' && post.hiddenReason == null
+        && post.createdAt == request.time;
+    }
+
+    function isOpenTopic(id) {
+      return isId(id) && get(pathTo('topics', id)).data.status == 'visible';
+    }
+
+    match /topics/{id} {
+      function isNewTopic(topic) {
+        return isNewPost(topic, ['crop', 'title', 'replyCount', 'lastActivityAt'])
+          && isCrop(topic.crop) && isText(topic.title, 5, 150) && isText(topic.body, 10, 5000)
+          && topic.replyCount == 0 && topic.lastActivityAt == request.time;
+      }
+
+      allow read: if mayReadPost();
+      allow create: if mayWrite() && isId(id) && isNewTopic(incoming());
+      allow delete: if mayDeletePost();
+    }
+
+    match /replies/{id} {
+      function isNewReply(reply) {
+        return isNewPost(reply, ['topicId']) && isOpenTopic(reply.topicId)
+          && isText(reply.body, reply.photoUrls.size() > 0 ? 0 : 1, 2000);
+      }
+
+      allow read: if mayReadPost();
+      allow create: if mayWrite() && isId(id) && isNewReply(incoming());
+      allow delete: if mayDeletePost();
+    }
+
+    match /likes/{id} {
+      function isOpenReply(reply, topicId) {
+        return reply.status == 'visible' && reply.topicId == topicId;
+      }
+
+      function isNewLike(like) {
+        return hasExactly(like, ['userId', 'collection', 'postId', 'topicId', 'createdAt'])
+          && isUser(like.userId) && like.createdAt == request.time && isId(like.postId)
+          && id == [like.userId, like.collection, like.postId].join('_')
+          && isOpenTopic(like.topicId)
+          && (like.collection == 'topics'
+            ? like.postId == like.topicId
+            : like.collection == 'replies'
+              && isOpenReply(get(pathTo('replies', like.postId)).data, like.topicId));
+      }
+
+      allow read: if hasAccount() && isUser(resource.data.userId);
+      allow create: if mayWrite() && isNewLike(incoming());
+      allow delete: if mayWrite() && isUser(resource.data.userId);
+    }
+
+    // ---- Prices ----
+
+    match /priceBoards/{id} {
+      allow read: if true;
+    }
+
+    match /priceHistories/{id} {
+      allow get: if true;
+    }
+
+    // ---- News and techniques ----
+
+    function isOwnArticle(data) {
+      return isUser(data.authorId) && hasRole('editor');
+    }
+
+    // A headline and its body share an id, so neither may join another editor's.
+    function isFreeOrOwn(collection, id) {
+      return !exists(pathTo(collection, id)) || isUser(get(pathTo(collection, id)).data.authorId);
+    }
+
+    match /articles/{id} {
+      function isFiled(data) {
+        return (data.kind == 'news' && data.crop == null && data.cropOrder == null)
+          || (data.kind == 'technique' && isWhole(data.cropOrder, 0, cropIds().size() - 1)
+            && cropIds()[data.cropOrder] == data.crop);
+      }
+
+      // The first publishing sets the date, and nothing moves it.
+      function isDated(data, before) {
+        return before == null && data.status == 'published'
+          ? data.publishedAt == request.time
+          : data.publishedAt == before;
+      }
+
+      function isHeadline(data, publishedBefore) {
+        return hasExactly(data, [
+            'kind', 'crop', 'cropOrder', 'title', 'coverUrl', 'status', 'publishedAt',
+            'updatedAt', 'authorId'
+          ])
+          && isOwnArticle(data) && isFiled(data) && isText(data.title, 5, 150)
+          && (data.coverUrl == null || isPhoto(data.coverUrl))
+          && data.status in ['draft', 'published']
+          && isDated(data, publishedBefore) && data.updatedAt == request.time;
+      }
+
+      allow read: if resource.data.status == 'published' || isOwnArticle(resource.data);
+      allow create: if mayWrite() && isHeadline(incoming(), null)
+        && isFreeOrOwn('articleBodies', id);
+      allow update: if mayWrite() && isOwnArticle(resource.data)
+        && isHeadline(incoming(), resource.data.publishedAt);
+      allow delete: if mayWrite() && isOwnArticle(resource.data);
+    }
+
+    match /articleBodies/{id} {
+      function isBody(data) {
+        return hasExactly(data, ['bodyMarkdown', 'photoUrls', 'authorId'])
+          && isOwnArticle(data) && isText(data.bodyMarkdown, 0, 30000)
+          && isPhotoList(data.photoUrls, 6);
+      }
+
+      allow get: if get(pathTo('articles', id)).data.status == 'published'
+        || isOwnArticle(resource.data);
+      allow create: if mayWrite() && isBody(incoming()) && isFreeOrOwn('articles', id);
+      allow update: if mayWrite() && isOwnArticle(resource.data) && isBody(incoming());
+    }
+
+    match /bookmarks/{id} {
+      function isBookmark(data) {
+        return hasExactly(data, ['userId', 'articleId', 'createdAt'])
+          && isUser(data.userId) && isId(data.articleId)
+          && id == data.userId + '_' + data.articleId && data.createdAt == request.time
+          && get(pathTo('articles', data.articleId)).data.status == 'published';
+      }
+
+      allow read: if isUser(resource.data.userId);
+      allow create, update: if mayWrite() && isBookmark(incoming());
+      allow delete: if mayWrite() && isUser(resource.data.userId);
+    }
+
     // ---- Diagnoses, questions and follow-ups ----
 
     match /diagnoses/{id} {
