@@ -41,13 +41,6 @@ export type Reply = Post & { topicId: string };
 /** A topic as lists carry it, with only the start of its body. */
 export type TopicRow = Omit<Topic, 'body'> & { excerpt: string };
 
-/** What a like is given to. */
-export type LikeTarget = {
-  collection: 'topics' | 'replies';
-  postId: string;
-  topicId: string;
-};
-
 /** `mine` is the caller's own topics, the hidden ones too, newest first. */
 export const TOPIC_VIEWS = ['newest', 'active', 'mine'] as const;
 
@@ -61,11 +54,6 @@ export type ListTopics = Call<
 
 export function toTopicRow({ body, ...topic }: Topic): TopicRow {
   return { ...topic, excerpt: excerpt(body, FORUM_LIMITS.excerpt) };
-}
-
-/** One path for each person and post, so nobody can like a post twice. */
-export function likePath(uid: string, { collection, postId }: LikeTarget): string {
-  return `likes/${uid}_${collection}_${postId}`;
 }
 
 export const TOPIC_SEARCH: Searchable<Topic, TopicRow> = {
