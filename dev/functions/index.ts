@@ -7,6 +7,7 @@ import { onRequest } from 'firebase-functions/https';
 import { createFunctions } from '../../functions/src/createFunctions';
 import { portsFrom } from '../ports';
 
+import { fixAnswer, withFixedAnswers } from './fixedAnswers';
 import { devServices } from './services';
 
 import type { Services } from '../../functions/src/core';
@@ -22,11 +23,12 @@ let services: Services;
 
 // The emulator lists the functions before it gives them their environment.
 onInit(() => {
-  services = devServices({
+  const local = devServices({
     ports: portsFrom(Number(requireSetting('DUOCMUA_PORT', process.env.DUOCMUA_PORT))),
     dataDir: requireSetting('DUOCMUA_DATA_DIR', process.env.DUOCMUA_DATA_DIR),
     clock: { now: () => Date.now() + aheadMs },
   });
+  services = { ...local, classifier: withFixedAnswers(local.classifier) };
 });
 
 const { functions, jobs } = createFunctions(() => services);
@@ -51,4 +53,9 @@ export const setClock = onRequest(options, ({ query }, response) => {
   } else {
     response.status(400).send('aheadMs must be a number');
   }
+});
+
+/** Takes a classifier's answer as JSON, and answers the size of photo that will get it. */
+export const fixDiagnosis = onRequest(options, ({ body }, response) => {
+  response.json(fixAnswer(body));
 });

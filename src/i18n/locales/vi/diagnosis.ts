@@ -1,1 +1,80 @@
-export const diagnosis = {};
+export const diagnosis = {
+  title: 'Chẩn đoán sâu bệnh',
+  signInReason: 'Đăng nhập để chẩn đoán sâu bệnh từ ảnh chụp, không mất phí.',
+  intro: 'Chụp chỗ cây bị bệnh',
+  introText: 'Một ảnh rõ nét là đủ để máy gợi ý sâu bệnh và cách xử lý.',
+  tips: {
+    close: 'Chụp gần vết bệnh',
+    light: 'Đủ sáng, không lóa',
+    steady: 'Giữ yên máy',
+  },
+  photo: 'Ảnh cây cần chẩn đoán',
+  changePhoto: 'Đổi ảnh',
+  dropPhoto: 'Bỏ ảnh',
+  whichCrop: 'Đây là cây gì?',
+  notCovered:
+    'Máy chưa biết xem bệnh cho cây này. Ở bước sau, bạn gửi được ảnh cho chuyên gia.',
+  run: 'Chẩn đoán',
+  working: 'Đang xem ảnh…',
+  workingText: 'Sóng yếu thì sẽ lâu hơn một chút.',
+  photoKept: 'Ảnh vẫn còn trên máy. Bạn có thể chẩn đoán lại sau.',
+  result: 'Kết quả chẩn đoán',
+  unsaved: 'Kết quả chưa lưu',
+  unsavedNote: 'Kết quả chưa lưu sẽ tự xóa sau một ngày.',
+  confidence: 'Độ tin cậy',
+  likelihood: {
+    high: 'Rất có thể',
+    fair: 'Nhiều khả năng',
+    possible: 'Có thể',
+    low: 'Ít khả năng',
+  },
+  advisory:
+    'Kết quả chỉ để tham khảo, máy có thể nhầm. Hãy so với cây thật hoặc hỏi chuyên gia trước khi mua thuốc.',
+  readMore: 'Cách phân biệt và phòng ngừa',
+  others: 'Khả năng khác',
+  askExpert: 'Hỏi chuyên gia kèm ảnh này',
+  save: 'Lưu kết quả',
+  saved: 'Đã lưu vào lịch sử',
+  another: 'Ảnh khác',
+  notSure: 'Chưa chắc chắn. Hãy hỏi chuyên gia',
+  notSureBecause: 'Chưa chắc chắn: {{reason}}',
+  doubt: {
+    lowConfidence: {
+      short: 'dấu hiệu chưa rõ',
+      text: 'Dấu hiệu trong ảnh chưa đủ rõ để máy gọi đúng tên sâu bệnh.',
+    },
+    looksHealthy: {
+      short: 'cây trông khỏe',
+      text: 'Phần cây trong ảnh trông khỏe. Nhưng bệnh ở rễ, thân hay mới chớm thì ảnh khó thấy.',
+    },
+    notAPlant: {
+      short: 'không thấy cây',
+      text: 'Máy không thấy cây trồng trong ảnh này.',
+    },
+    otherCrop: {
+      short: 'có thể là cây khác',
+      text: 'Ảnh không giống loại cây bạn đã chọn. Hãy xem lại tên cây hoặc chụp gần hơn.',
+    },
+    tooDark: { short: 'ảnh quá tối', text: 'Ảnh quá tối. Hãy chụp lại ở chỗ đủ sáng.' },
+    blurred: {
+      short: 'ảnh bị mờ',
+      text: 'Ảnh bị mờ. Hãy giữ yên máy, chạm vào vết bệnh cho nét rồi chụp lại.',
+    },
+    cropNotCovered: {
+      short: 'máy chưa biết cây này',
+      text: 'Máy chưa biết xem bệnh cho loại cây này.',
+    },
+  },
+  history: {
+    title: 'Lịch sử chẩn đoán',
+    invite: 'Chẩn đoán ảnh mới',
+    none: 'Chưa có kết quả nào',
+    noneText: 'Chẩn đoán xong, bấm Lưu để xem lại ở đây.',
+  },
+  deleteTitle: 'Xóa kết quả này?',
+  goneTitle: 'Kết quả này không còn',
+  fault: {
+    gone: 'Kết quả này không còn. Hãy chẩn đoán lại.',
+    otherPhoto: 'Đây không phải ảnh đã được chẩn đoán.',
+  },
+};
