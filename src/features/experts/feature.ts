@@ -1,9 +1,61 @@
-import type { AppFeature } from '@/types/routes';
+import Inbox from 'lucide-react-native/icons/inbox';
+import Asking from 'lucide-react-native/icons/message-circle-question-mark';
 
-type ExpertsRoutes = { Ask: undefined; Question: { questionId: string } };
+import { AnswerScreen } from './screens/AnswerScreen';
+import { AskScreen } from './screens/AskScreen';
+import { InboxScreen } from './screens/InboxScreen';
+import { MyQuestionsScreen } from './screens/MyQuestionsScreen';
+import { QuestionScreen } from './screens/QuestionScreen';
+
+import type { AppFeature, Gate } from '@/types/routes';
+
+type ExpertsRoutes = {
+  Ask: { diagnosisId?: string } | undefined;
+  MyQuestions: undefined;
+  Question: { questionId: string };
+  Inbox: undefined;
+  Answer: { questionId: string };
+};
 
 declare module '@/types/routes' {
   interface Routes extends ExpertsRoutes {}
 }
 
-export const experts: AppFeature<ExpertsRoutes> = { screens: {} };
+const MEMBERS: Gate = {
+  needs: 'member',
+  title: 'experts.ask',
+  reason: 'experts.signInReason',
+};
+const EXPERTS: Gate = { needs: 'expert', title: 'experts.inbox.title' };
+
+export const experts: AppFeature<ExpertsRoutes> = {
+  screens: {
+    Ask: { screen: () => AskScreen, path: 'ask', tab: 'Forum', gate: MEMBERS },
+    MyQuestions: {
+      screen: () => MyQuestionsScreen,
+      path: 'questions',
+      tab: 'Forum',
+      gate: MEMBERS,
+      menu: { section: 'mine', label: 'experts.myQuestions', icon: Asking },
+    },
+    Question: {
+      screen: () => QuestionScreen,
+      path: 'questions/:questionId',
+      tab: 'Forum',
+      gate: MEMBERS,
+    },
+    Inbox: {
+      screen: () => InboxScreen,
+      path: 'inbox',
+      tab: 'Forum',
+      gate: EXPERTS,
+      menu: { section: 'work', label: 'experts.inbox.title', icon: Inbox },
+    },
+    Answer: {
+      screen: () => AnswerScreen,
+      path: 'questions/:questionId/answer',
+      tab: 'Forum',
+      gate: EXPERTS,
+    },
+  },
+};

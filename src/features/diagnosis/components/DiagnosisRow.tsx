@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+
+import { putValue } from '@/api';
+import { Card, Column, Row, Text } from '@/components/ui';
+import { useAppNavigation } from '@/features/shell';
+import { useFormat, useLanguage } from '@/i18n';
+
+import { diagnosisById } from '../services/sources';
+
+import { LikelihoodPill } from './LikelihoodPill';
+import { PlantPhoto } from './PlantPhoto';
+
+import type { Result } from '../services/sources';
+import type { ReactElement } from 'react';
+
+export function DiagnosisRow({ diagnosis, photo }: Result): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const language = useLanguage();
+  const navigation = useAppNavigation();
+  const { id, crop, doubt, results, createdAt } = diagnosis;
+
+  function open(): void {
+    putValue(diagnosisById, id, diagnosis);
+    navigation.navigate('Diagnosis', { diagnosisId: id });
+  }
+
+  return (
+    <Card onPress={open}>
+      <Row gap="md">
+        <PlantPhoto photo={photo} />
+        <Column gap="xs" fill>
+          <Text variant="bodyMedium">
+            {doubt
+              ? t('diagnosis.notSureBecause', {
+                  reason: t(`diagnosis.doubt.${doubt}.short`),
+                })
+              : results[0].name[language]}
+          </Text>
+          <Text variant="small" color="inkSoft">
+            {`${format.crop(crop)} · ${format.age(createdAt)}`}
+          </Text>
+          {!doubt && <LikelihoodPill confidence={results[0].confidence} />}
+        </Column>
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,17 @@
+import { putValue } from '@/api';
+import { useAppNavigation } from '@/features/shell';
+
+import { questionById } from '../services/sources';
+
+import type { Question } from '@duocmua/domain/experts';
+
+/** Opens a list's row, which the next screen shows at once. */
+export function useOpenQuestion(
+  question: Question,
+): (screen: 'Question' | 'Answer') => void {
+  const navigation = useAppNavigation();
+  return screen => {
+    putValue(questionById, question.id, question);
+    navigation.navigate(screen, { questionId: question.id });
+  };
+}

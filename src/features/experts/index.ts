@@ -1,0 +1,2 @@
+export { ExpertsPane } from './components/ExpertsPane';
+export { offerPhoto } from './services/diagnosedPhotos';

@@ -1,0 +1,2 @@
+export { GuideRow } from './components/GuideRow';
+export { PestPart } from './components/PestPart';
