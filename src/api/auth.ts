@@ -12,7 +12,7 @@ import { connection, firebase } from './connection';
 
 import type { AppleProof, Unsubscribe } from '@/device';
 import type { Role } from '@duocmua/domain/accounts';
-import type { AuthCredential } from 'firebase/auth';
+import type { AuthCredential, User } from 'firebase/auth';
 
 export function watchUser(listener: (uid: string | null) => void): Unsubscribe {
   return onAuthStateChanged(firebase().auth, user => listener(user?.uid ?? null));
@@ -35,9 +35,21 @@ export function signInWithApple({ idToken, rawNonce }: AppleProof): Promise<void
   return signInWith(new OAuthProvider('apple.com').credential({ idToken, rawNonce }));
 }
 
-export function usesApple(): boolean {
-  const providers = firebase().auth.currentUser?.providerData ?? [];
+async function signedInUser(): Promise<User | null> {
+  const { auth } = firebase();
+  await auth.authStateReady();
+  return auth.currentUser;
+}
+
+export async function usesApple(): Promise<boolean> {
+  const providers = (await signedInUser())?.providerData ?? [];
   return providers.some(({ providerId }) => providerId === 'apple.com');
+}
+
+/** The phone number or e-mail address that the user signs in with. Auth alone holds it. */
+export async function signInAddress(): Promise<string | null> {
+  const user = await signedInUser();
+  return user?.phoneNumber ?? user?.email ?? null;
 }
 
 export async function endSignIn(): Promise<void> {

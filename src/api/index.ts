@@ -1,6 +1,7 @@
 export {
   endSignIn,
   renewTokenFor,
+  signInAddress,
   signInWithApple,
   signInWithGoogle,
   signInWithToken,

@@ -5,6 +5,8 @@ import { purgeAccounts } from './purgeAccounts';
 
 import type { Feature } from '../core';
 
+export { fileDeletion } from './deletionRequests';
+
 export const privacy: Feature = {
   callables: [exportMyData, requestDeletion, cancelDeletion],
   jobs: { purgeAccounts },

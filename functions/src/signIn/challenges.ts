@@ -27,7 +27,10 @@ const CODE_MS = SIGN_IN_LIMITS.codeMinutes * MINUTE_MS;
 const EXPIRED = fault('account.fault.codeExpired');
 const LOCKED = fault('account.fault.codeLocked');
 
-function challengeRef({ db, settings }: Services, phone: string): DocumentReference {
+export function challengeRef(
+  { db, settings }: Services,
+  phone: string,
+): DocumentReference {
   return db.collection(CHALLENGES).doc(keyedHash(settings, 'phone', phone));
 }
 

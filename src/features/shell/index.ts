@@ -1,3 +1,4 @@
+export { ContactRow } from './components/ContactRow';
 export { ErrorBoundary } from './components/ErrorBoundary';
 export { ScreenFrame } from './components/ScreenFrame';
 export { StackHeader } from './components/StackHeader';

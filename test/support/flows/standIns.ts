@@ -23,6 +23,10 @@ export function sentMail(): Promise<ReceivedMail[]> {
   return listOf('/mail');
 }
 
+export function revokedAtApple(): Promise<string[]> {
+  return listOf('/apple');
+}
+
 export function runJob(name: string): Promise<void> {
   return runJobs(layout, name);
 }

@@ -18,7 +18,7 @@ export function BrandCover(): ReactElement {
     <View style={styles.cover}>
       <Row style={styles.brand}>
         <Logo side={size.disc.xl} />
-        <Column gap="xxs" fill>
+        <Column gap="none" fill style={styles.words}>
           <Text variant="headline" color="onBrand">
             {t('common.appName')}
           </Text>
@@ -44,7 +44,8 @@ export function BrandCover(): ReactElement {
 
 const styles = StyleSheet.create({
   cover: { backgroundColor: colors.brand },
-  brand: { paddingHorizontal: space.gutter },
+  brand: { alignItems: 'flex-end', paddingHorizontal: space.gutter },
+  words: { paddingTop: space.xs, paddingBottom: space.xxl },
   // The ear stands in the field, and no green hairline shows below it.
   fields: { marginTop: -space.lg - space.xs, marginBottom: -1 },
 });

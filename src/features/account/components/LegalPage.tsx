@@ -1,8 +1,6 @@
 import { Card, Page, RowGroup, Text } from '@/components/ui';
-import { StackHeader } from '@/features/shell';
+import { ContactRow, StackHeader } from '@/features/shell';
 import { useLanguage } from '@/i18n';
-
-import { ContactRow } from './ContactRow';
 
 import type { LegalText } from '@duocmua/domain/legal';
 import type { ReactElement } from 'react';

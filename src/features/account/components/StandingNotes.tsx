@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Note } from '@/components/ui';
 import { useAppNavigation } from '@/features/shell';
-
-import { useSecondsUntil } from '../hooks/useSecondsUntil';
+import { useNow } from '@/hooks/useNow';
 
 import type { Member } from '@duocmua/domain/accounts';
 import type { ReactElement } from 'react';
@@ -16,7 +15,7 @@ export function StandingNotes({ member }: { member: Member }): ReactElement {
   const { navigate } = useAppNavigation();
   const { banned, deletionRequestedAt } = member;
   const pausedUntil = member.pausedUntil ?? 0;
-  const isPaused = useSecondsUntil(pausedUntil) > 0;
+  const isPaused = useNow() < pausedUntil;
   return (
     <>
       {banned && (

@@ -3,10 +3,9 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 
 import { MenuRow, Page, RowGroup, Text } from '@/components/ui';
-import { StackHeader } from '@/features/shell';
+import { ContactRow, StackHeader } from '@/features/shell';
 
 import { BrandCover } from '../components/BrandCover';
-import { ContactRow } from '../components/ContactRow';
 
 import type { ScreenProps } from '@/types/routes';
 import type { ReactElement } from 'react';

@@ -10,6 +10,7 @@ import { StackHeader } from '@/features/shell';
 import { useFormat } from '@/i18n';
 
 import { IdentityCard } from '../components/profile/IdentityCard';
+import { SignInRow } from '../components/profile/SignInRow';
 import { StandingNotes } from '../components/StandingNotes';
 import { useSignOut } from '../hooks/useSignOut';
 
@@ -45,6 +46,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElem
           onPress={() => navigation.navigate('EditProfile')}
         />
         <RowGroup>
+          <SignInRow />
           <MenuRow
             danger
             icon={LogOut}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Note, showToast, Timeline } from '@/components/ui';
 import { useToastAction } from '@/features/shell';
+import { useNow } from '@/hooks/useNow';
 
 import { cancelDeletion } from '../services/myData';
 
@@ -21,7 +22,7 @@ export function PendingDeletionCard({
     showToast(t('privacy.pending.cancelled'));
   });
   const deadline = cancelDeadline(requestedAt);
-  const canCancel = Date.now() < deadline;
+  const canCancel = useNow() < deadline;
   const stages: TimelineEntry[] = [
     { id: 'asked', title: t('privacy.pending.asked'), detail: formatMoment(requestedAt) },
     {

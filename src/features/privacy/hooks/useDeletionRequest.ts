@@ -26,7 +26,7 @@ export function useDeletionRequest(): Action<[]> {
       return;
     }
     // Apple ends the app's access only for a fresh code, which takes signing in once more.
-    const proof = usesApple() ? await identity.apple?.() : undefined;
+    const proof = (await usesApple()) ? await identity.apple?.() : undefined;
     if (proof === null) {
       showToast(t('privacy.fault.apple'), 'error');
       return;

@@ -1,3 +1,4 @@
+import { isMember } from '@duocmua/domain/accounts';
 import { isPastCancelling } from '@duocmua/domain/privacy';
 
 import {
@@ -65,7 +66,12 @@ export function followViewer(): Unsubscribe {
     }
     if (uid) {
       sweepPhotos(uid);
-      stopAccount = followAccount(uid, account => publish({ uid, account }));
+      stopAccount = followAccount(uid, account => {
+        // A slow listener can still deliver the record as it was before Profile setup.
+        if (isMember(account) || !isMember(currentViewer().account)) {
+          publish({ uid, account });
+        }
+      });
     }
   });
   return () => {

@@ -54,6 +54,7 @@ export const account: English<'account'> = {
     cropsHint: 'Choose {{min}} to {{max}}.',
     joined: 'Joined {{day}}',
     editor: 'Editor',
+    signsInWith: 'You sign in with',
   },
   signOut: {
     label: 'Sign out',
@@ -67,8 +68,8 @@ export const account: English<'account'> = {
     copied: 'Referral code copied',
     invitation:
       'Try the Được Mùa app for farm prices, the weather and free advice from experts. When you sign up, enter my referral code: {{code}}',
-    people_one: '{{count}} person',
-    people_other: '{{count}} people',
+    people_one: '{{count}} person joined',
+    people_other: '{{count}} people joined',
     total_one: '{{count}} person used your code',
     total_other: '{{count}} people used your code',
     none: 'Nobody has used your code yet',

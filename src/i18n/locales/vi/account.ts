@@ -51,6 +51,7 @@ export const account = {
     cropsHint: 'Chọn từ {{min}} đến {{max}} loại.',
     joined: 'Tham gia {{day}}',
     editor: 'Biên tập viên',
+    signsInWith: 'Đăng nhập bằng',
   },
   signOut: {
     label: 'Đăng xuất',
@@ -59,12 +60,12 @@ export const account = {
     done: 'Đã đăng xuất',
   },
   referrals: {
-    title: 'Người đã mời',
+    title: 'Giới thiệu bạn bè',
     yourCode: 'Mã giới thiệu của bạn',
     copied: 'Đã sao chép mã giới thiệu',
     invitation:
       'Mời bạn dùng ứng dụng Được Mùa để xem giá nông sản, thời tiết và hỏi chuyên gia miễn phí. Khi đăng ký, hãy nhập mã giới thiệu của tôi: {{code}}',
-    people_other: '{{count}} người',
+    people_other: '{{count}} người đã tham gia',
     total_other: '{{count}} người đã dùng mã của bạn',
     none: 'Chưa có ai dùng mã của bạn',
     noneAdvice: 'Hãy chia sẻ mã cho bà con. Ai nhập mã lúc đăng ký sẽ có tên ở đây.',

@@ -5,7 +5,8 @@ import { Linking } from 'react-native';
 import { MenuRow, showToast } from '@/components/ui';
 import { useSettings } from '@/config';
 import { useDevice } from '@/device';
-import { useToastAction } from '@/features/shell';
+
+import { useToastAction } from '../hooks/useToastAction';
 
 import type { ReactElement } from 'react';
 
