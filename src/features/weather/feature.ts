@@ -1,3 +1,5 @@
+import { WeatherScreen } from './screens/WeatherScreen';
+
 import type { AppFeature } from '@/types/routes';
 
 type WeatherRoutes = { Weather: undefined };
@@ -6,4 +8,6 @@ declare module '@/types/routes' {
   interface Routes extends WeatherRoutes {}
 }
 
-export const weather: AppFeature<WeatherRoutes> = { screens: {} };
+export const weather: AppFeature<WeatherRoutes> = {
+  screens: { Weather: { screen: () => WeatherScreen, path: 'weather' } },
+};

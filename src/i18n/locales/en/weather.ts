@@ -1,3 +1,95 @@
 import type { English } from '../../types';
 
-export const weather: English<'weather'> = {};
+export const weather: English<'weather'> = {
+  title: 'Weather',
+  refresh: 'Get a new forecast',
+  none: 'No forecast available',
+  runOut: 'The saved forecast has run out. Try again when you are online.',
+  serverDown: 'The forecast source is down. Try again in a few minutes.',
+  credit: 'Data: Open-Meteo.com',
+  tomorrow: 'Tomorrow',
+  days_one: '{{count}}-day forecast',
+  days_other: '{{count}}-day forecast',
+  rainToday: 'Rain today',
+  windOf: 'wind {{speed}}',
+  measures: { rain: 'Rain', wind: 'Wind', humidity: 'Humidity' },
+  place: {
+    prompt: 'Where is your farm?',
+    why: 'See the weather and the good hours to spray where you work.',
+    locate: 'My position',
+    pick: 'Pick province',
+    near: 'Near {{name}}',
+    coordinates: 'Position {{lat}}, {{lon}}',
+    denied:
+      'The app may not use your location. Allow it in settings, or pick a province.',
+    unavailable: 'Your position wasn’t found. Turn location on, or pick a province.',
+    openSettings: 'Open settings',
+  },
+  sky: {
+    clear: 'Clear',
+    partlyCloudy: 'Partly cloudy',
+    overcast: 'Overcast',
+    fog: 'Fog',
+    drizzle: 'Drizzle',
+    rain: 'Rain',
+    heavyRain: 'Heavy rain',
+    showers: 'Showers',
+    ice: 'Ice or snow',
+    thunder: 'Storms',
+  },
+  advice: {
+    title: 'Advice for the next 24 hours',
+    rain: {
+      title: 'Heavy rain ahead: delay spraying and fertilizing',
+      text: '{{detail}} mm of rain is forecast in the next 24 hours. It would wash both away.',
+    },
+    wind: {
+      title: 'Strong wind: avoid spraying',
+      text: 'Wind reaches {{detail}} m/s. Spray would drift onto you and your neighbours’ fields.',
+    },
+    humidity: {
+      title: 'Humid: fungal disease risk',
+      text: 'Humidity stays at 90% or more for {{detail}} hours. Walk your crop to catch disease early.',
+    },
+    unknown: {
+      title: 'No data on {{detail}}',
+      text: 'There is no advice on that. Check the sky before you spray or fertilize.',
+    },
+    clear: {
+      title: 'Fair weather for field work',
+      text: 'No heavy rain, strong wind or long humid spell is forecast.',
+    },
+  },
+  spray: {
+    title: 'Good hours to spray',
+    strip: 'Each of the next 48 hours',
+    next: 'Spray: {{day}} {{span}}',
+    none: 'No good hour to spray in 48 hours',
+    hour: '{{day}} {{clock}}: {{rating}}',
+    oClock: '{{hour}}h',
+    caveat:
+      'Tap an hour to see why. This is a guide from the forecast; always follow the product’s label.',
+    ratings: {
+      good: 'good to spray',
+      caution: 'take care',
+      poor: 'not recommended',
+      avoid: 'avoid spraying',
+      night: 'dark',
+      unknown: 'unknown',
+    },
+    reasons: {
+      rainSoon: 'Rain within 3 hours would wash the spray off.',
+      heavyRain: 'This falls in a day with 10 mm of rain or more. Let it pass.',
+      strongWind: 'This falls in a day with wind above 8 m/s. Let it drop.',
+      night: 'It is hard to see your way and spray evenly. Wait for daylight.',
+      scorching: 'It is so hot or dry that droplets vanish before they reach the leaf.',
+      breezy: 'Wind above 4.2 m/s makes spray drift.',
+      unknown: 'The forecast lacks data for this hour.',
+      rainLater: 'Rain within 6 hours may come before the spray has soaked in.',
+      hot: 'Above 30°C spray dries fast and the work is tiring.',
+      dryAir: 'The air is dry, so droplets evaporate quickly.',
+      dampAir: 'The air is so damp that spray dries slowly and runs off.',
+      fine: 'Light wind, not too hot, and no rain for the next 6 hours.',
+    },
+  },
+};

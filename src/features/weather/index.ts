@@ -1,0 +1,3 @@
+export { TodayCard } from './components/TodayCard';
+export { useWeather } from './hooks/useWeather';
+export { useWeekday } from './hooks/useDayName';
