@@ -1,0 +1,43 @@
+import { useList, useRead } from '@/api';
+import { useMemberId } from '@/features/session';
+
+import { bookmarkedSource } from '../services/bookmarks';
+import {
+  newsSource,
+  ownHeadlinesSource,
+  techniquesSource,
+  topNewsSource,
+} from '../services/headlines';
+
+import type { Page } from '@/api';
+import type { ListState, ReadState } from '@/types/loading';
+import type { Headline, Teaser } from '@duocmua/domain/articles';
+import type { CropId } from '@duocmua/domain/crops';
+
+const ONE_PAGE = {
+  hasMore: false,
+  isLoadingMore: false,
+  moreFailure: null,
+  loadMore(): void {},
+};
+
+export function useNews(): ListState<Headline> {
+  return useList(newsSource, null);
+}
+
+export function useTopNews(): ReadState<Page<Headline>> {
+  return useRead(topNewsSource, null);
+}
+
+export function useTechniques(crop: CropId | null): ListState<Headline> {
+  return useList(techniquesSource, crop);
+}
+
+export function useOwnHeadlines(): ListState<Headline> {
+  return useList(ownHeadlinesSource, null);
+}
+
+export function useBookmarked(): ListState<Teaser> {
+  const { data, ...status } = useRead(bookmarkedSource, null, { skip: !useMemberId() });
+  return { ...status, ...ONE_PAGE, rows: data ?? [] };
+}

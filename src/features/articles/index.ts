@@ -1,0 +1,2 @@
+export { TopNewsCard } from './components/TopNewsCard';
+export { useTopNews } from './hooks/useHeadlines';
