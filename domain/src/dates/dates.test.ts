@@ -21,14 +21,36 @@ test.each(['Asia/Ho_Chi_Minh', 'UTC', 'America/Los_Angeles'])(
   },
 );
 
-test.each(['8/1/2027', '08-01-2027', ' 8.1.2027 ', '2027-01-08', '2027/1/8'])(
-  'reads %p',
-  typed => {
-    expect(parseDay(typed).value).toBe('2027-01-08');
-  },
-);
+test.each([
+  '8/1/2027',
+  '08-01-2027',
+  ' 8.1.2027 ',
+  '2027-01-08',
+  '2027/1/8',
+  'Ngày 8 tháng 1 năm 2027',
+  'ngày 08/01/2027',
+  '8 Jan 2027',
+  '08-JAN-2027',
+  'January 8, 2027',
+  '08/01/2027 6:30 SA',
+  '2027-01-08 00:00:00',
+  '2027-01-08T23:30:00+07:00',
+  '2027-01-07T17:00:00.000Z',
+])('reads %p', typed => {
+  expect(parseDay(typed).value).toBe('2027-01-08');
+});
 
-test.each(['31/2/2027', '1/13/2027', '8/1', '8/1/27', 'hôm nay'])('refuses %p', typed => {
+test.each([
+  '31/2/2027',
+  '1/13/2027',
+  '8/1',
+  '8/1/27',
+  'hôm nay',
+  '46395',
+  '8 Ju 2027',
+  '8 Foo 2027',
+  '2027-01-08T99:00Z',
+])('refuses %p', typed => {
   expect(parseDay(typed).ok).toBe(false);
 });
 

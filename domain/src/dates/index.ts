@@ -1,64 +1,15 @@
-import { accepted, refused } from '../faults';
-
-import type { Parsed } from '../faults';
-
-/** A calendar date in Vietnam, as `YYYY-MM-DD`. It sorts as text and has no time zone. */
-export type Day = string;
-
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
-
-// Vietnam keeps UTC+7 all year.
-const OFFSET_MS = 7 * HOUR_MS;
-const DAY_FIRST = /^(\d{1,2})([-/. ])(\d{1,2})\2(\d{4})$/;
-const YEAR_FIRST = /^(\d{4})([-/.])(\d{1,2})\2(\d{1,2})$/;
-
-const wallClock = (time: number): string => new Date(time + OFFSET_MS).toISOString();
-
-export function dayOf(time: number): Day {
-  return wallClock(time).slice(0, 10);
-}
-
-/** The moment at which a day begins in Vietnam. */
-export function dayStart(day: Day): number {
-  return Date.parse(`${day}T00:00:00Z`) - OFFSET_MS;
-}
-
-export function shiftDay(day: Day, days: number): Day {
-  return dayOf(dayStart(day) + days * DAY_MS);
-}
-
-export function daysBetween(from: Day, to: Day): number {
-  return (dayStart(to) - dayStart(from)) / DAY_MS;
-}
-
-export function isDay(text: string): boolean {
-  const start = /^\d{4}-\d\d-\d\d$/.test(text) ? dayStart(text) : NaN;
-  return !Number.isNaN(start) && dayOf(start) === text;
-}
-
-/** `08/01/2027`, in both languages, as Vietnam writes dates. */
-export function formatDay(day: Day): string {
-  return day.split('-').reverse().join('/');
-}
-
-export function formatClock(time: number): string {
-  return wallClock(time).slice(11, 16);
-}
-
-export function formatMoment(time: number): string {
-  return `${formatClock(time)} ${formatDay(dayOf(time))}`;
-}
-
-/** A date typed day first (`8/1/2027`) or year first (`2027-01-08`). */
-export function parseDay(typed: string): Parsed<Day> {
-  const text = typed.trim();
-  if (!text) {
-    return refused('validation.required');
-  }
-  const parts = YEAR_FIRST.exec(text.replace(DAY_FIRST, '$4-$3-$1'));
-  const day =
-    parts && `${parts[1]}-${parts[3].padStart(2, '0')}-${parts[4].padStart(2, '0')}`;
-  return day && isDay(day) ? accepted(day) : refused('validation.notADate', { text });
-}
+export {
+  DAY_MS,
+  dayOf,
+  daysBetween,
+  dayStart,
+  formatClock,
+  formatDay,
+  formatMoment,
+  HOUR_MS,
+  isDay,
+  MINUTE_MS,
+  shiftDay,
+} from './days';
+export type { Day } from './days';
+export { parseDay } from './parseDay';

@@ -42,6 +42,8 @@ test.each([
   ['thỏa thuận', 'notMoney'],
   ['-500', 'notMoney'],
   ['1e5', 'notMoney'],
+  ['1.49000E+05', 149000],
+  ['1.49E+05', 'notMoney'],
   ['7.600 7.700', 'notMoney'],
   ['9'.repeat(30), 'notMoney'],
   ['', 'required'],

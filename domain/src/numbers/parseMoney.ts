@@ -20,7 +20,8 @@ const SCALED = new RegExp(
   `^([\\d.,]+) ?(${Object.keys(SCALES).join('|')}) ?(\\d{1,3}|ruoi)?$`,
 );
 const CURRENCY = /^(?:₫|vnd) ?| ?(?:₫|vnd|dong|d)$/g;
-const RANGE = /^(?:tu )?(\d.*?) ?(?:->|[-–—~]+|den|to) ?(\d.*)$/;
+const RANGE = /^(?:tu )?(\d.*?) ?(?:->|[-‐‑–—−~]+|den|to) ?(\d.*)$/;
+const SCIENTIFIC = /^\d[.,](\d+)e\+(\d+)$/;
 
 const amountOf = (typed: string): string => foldText(typed).replace(CURRENCY, '');
 
@@ -41,7 +42,10 @@ function readScaled(
 }
 
 function readPlain(amount: string, text: string): Parsed<number> {
-  const value = readDigits(amount);
+  const [, shown, exponent] = SCIENTIFIC.exec(amount) ?? [];
+  // A spreadsheet's `1.49E+05` may be rounded; `1.49000E+05` shows every digit.
+  const isExact = shown && shown.length >= Number(exponent);
+  const value = isExact ? Number(amount.replace(',', '.')) : readDigits(amount);
   if (value === null) {
     return refused('validation.notMoney', { text });
   }
