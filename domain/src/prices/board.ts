@@ -8,7 +8,7 @@ import { markedWords, withoutMarks } from './spelling';
 import type { Day } from '../dates';
 import type { ItemRef, PriceBoard, PricePoint, PriceRow } from './types';
 
-export type PriceChange = { amount: number; percent: number };
+type PriceChange = { amount: number; percent: number };
 
 export function changeBetween(before: number, after: number): PriceChange {
   return { amount: after - before, percent: ((after - before) * 100) / before };
@@ -41,15 +41,6 @@ export function biggestMovers(rows: PriceRow[], today: Day, count: number): Pric
     .filter(row => size(row) > 0 && !isStale(row, today))
     .sort((a, b) => size(b) - size(a))
     .slice(0, count);
-}
-
-/** The rows that were current when prices were last published. */
-export function lastSheet(rows: PriceRow[]): PriceRow[] {
-  const lastDay = rows.reduce(
-    (day, row) => (row.recordedOn > day ? row.recordedOn : day),
-    '',
-  );
-  return rows.filter(row => !isStale(row, lastDay));
 }
 
 /** Each word typed must start a word of an item's names. Those with its very marks lead. */

@@ -3,22 +3,27 @@ import { accepted, refused } from '../faults';
 import { formatNumber, parseMoneyRange } from '../numbers';
 import { cleanText, foldText } from '../text';
 
-import { itemName } from './items';
 import { PRICE_LIMITS } from './limits';
 
 import type { Day } from '../dates';
 import type { Parsed } from '../faults';
 import type { Language } from '../text';
 import type { Bounds } from '../validation';
-import type { ItemIndex } from './itemIndex';
-import type { ItemRef, Quote } from './types';
+import type { Quote } from './types';
 
-// Text copied from a web page carries these unseen.
-const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060\ufeff]/g;
+// Exports and text copied from a web page carry control characters and these unseen.
+const INVISIBLE =
+  /[^\s!-~\u00a1-\uffff]|[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
+const FULL_WIDTH = /[\uff01-\uff5e]+/g;
 
 /** A cell or a field as it is stored: on one line, with single spaces. */
 export function cleanLine(typed: string): string {
-  return cleanText(typed.replace(INVISIBLE, '').replace(/\s+/g, ' '));
+  return cleanText(
+    typed
+      .replace(INVISIBLE, '')
+      .replace(FULL_WIDTH, wide => wide.normalize('NFKC'))
+      .replace(/\s+/g, ' '),
+  );
 }
 
 function parseLine(typed: string, { min, max }: Bounds): Parsed<string> {
@@ -42,21 +47,6 @@ export function parseItemName(typed: string): Parsed<string> {
     : name;
 }
 
-/** The known item that a name means, or the name itself if it is new. */
-export function resolveItem(
-  { category, item: text }: ItemRef,
-  items: ItemIndex,
-): Parsed<string> {
-  const found = items.find(text);
-  if (found.length > 1) {
-    const names = found.map(({ item }) => itemName(item, 'vi')).join(', ');
-    return refused('prices.fault.ambiguousItem', { text, names });
-  }
-  return found.some(known => known.category !== category)
-    ? refused('prices.fault.otherCategory', { text })
-    : accepted(found[0]?.item ?? text);
-}
-
 export function quoteOf(low: number, high: number): Quote {
   return low === high
     ? { price: low, low: null, high: null }
@@ -69,8 +59,13 @@ export function parseQuote(typed: string): Parsed<Quote> {
     return range;
   }
   const { low, high } = range.value;
-  return low < PRICE_LIMITS.price.min || high > PRICE_LIMITS.price.max
-    ? refused('prices.fault.priceBounds', { text: typed.trim(), ...PRICE_LIMITS.price })
+  const text = typed.trim();
+  if (low < PRICE_LIMITS.price.min || high > PRICE_LIMITS.price.max) {
+    return refused('prices.fault.priceBounds', { text, ...PRICE_LIMITS.price });
+  }
+  // In `610 - 650.000` the thousands were written once.
+  return high >= low * PRICE_LIMITS.rangeRatio
+    ? refused('prices.fault.wideRange', { text })
     : accepted(quoteOf(low, high));
 }
 

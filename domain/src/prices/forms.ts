@@ -4,19 +4,13 @@ import { fault } from '../faults';
 import { REGION_CODES } from '../places';
 import { parsedField } from '../validation';
 
-import {
-  parseItemName,
-  parsePriceDay,
-  parseQuote,
-  parseSource,
-  resolveItem,
-} from './fields';
+import { parseItemName, parsePriceDay, parseQuote, parseSource } from './fields';
+import { itemResolver } from './itemResolver';
 import { PRICE_CATEGORIES } from './types';
 import { parseUnit } from './units';
 
 import type { Day } from '../dates';
-import type { ItemIndex } from './itemIndex';
-import type { PriceRecord, Series } from './types';
+import type { ItemRef, PriceRecord, Series } from './types';
 
 export const correctionSchema = z.object({
   price: parsedField(parseQuote),
@@ -27,7 +21,7 @@ export type PriceForm = Series &
   z.input<typeof correctionSchema> & { recordedOn: string };
 
 export function priceFormSchema(
-  items: ItemIndex,
+  published: ItemRef[],
   today: () => Day,
 ): z.ZodType<PriceRecord, PriceForm> {
   return correctionSchema
@@ -39,7 +33,7 @@ export function priceFormSchema(
       recordedOn: parsedField(typed => parsePriceDay(typed, today())),
     })
     .transform(({ price, ...fields }, context) => {
-      const item = resolveItem(fields, items);
+      const item = itemResolver(published, [fields])(fields);
       if (!item.ok) {
         context.addIssue({ code: 'custom', path: ['item'], message: item.fault });
         return z.NEVER;

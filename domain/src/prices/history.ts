@@ -21,7 +21,9 @@ export function pointOf({
 }
 
 export function isSamePoint(one: PricePoint, other: PricePoint): boolean {
-  return JSON.stringify(pointOf(one)) === JSON.stringify(pointOf(other));
+  return (['price', 'low', 'high', 'recordedOn', 'source'] as const).every(
+    field => one[field] === other[field],
+  );
 }
 
 /** The first of the 90 days that end on `lastDay`. */

@@ -4,7 +4,6 @@ export {
   changeBetween,
   changeOf,
   isStale,
-  lastSheet,
   searchRows,
 } from './board';
 export { deletePriceSchema, publishPricesSchema, reviewPricesSchema } from './calls';
@@ -17,8 +16,8 @@ export {
   parseQuote,
   parseSource,
   quoteOf,
-  resolveItem,
 } from './fields';
+export { CHART_SECTIONS, chartScale } from './chartScale';
 export { correctionSchema, priceFormSchema } from './forms';
 export type { PriceForm } from './forms';
 export {
@@ -34,8 +33,7 @@ export {
 } from './history';
 export { boardId, isSeriesId, itemId, recordId, seriesIdOf } from './ids';
 export type { BoardRef } from './ids';
-export { indexItems } from './itemIndex';
-export type { ItemIndex } from './itemIndex';
+export { itemResolver } from './itemResolver';
 export { CATALOGUE, itemName } from './items';
 export { PRICE_LIMITS } from './limits';
 export { mergeRecords, newItemConcerns } from './review';

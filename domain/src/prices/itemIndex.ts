@@ -1,9 +1,10 @@
+import { itemId } from './ids';
 import { CATALOGUE, spellingsOf } from './items';
 import { markedWords, withoutMarks } from './spelling';
 
 import type { ItemRef } from './types';
 
-export type ItemIndex = {
+type ItemIndex = {
   /** The items that a name may mean: none if it is new, several if it is ambiguous. */
   find(name: string): ItemRef[];
   add(ref: ItemRef): void;
@@ -14,16 +15,16 @@ type Spelling = { ref: ItemRef; words: string[] };
 const keyOf = (words: string[]): string => withoutMarks(words.join(' '));
 
 /** Finds the catalogue's items and the `added` ones by any of their names. */
-export function indexItems(added: ItemRef[] = []): ItemIndex {
+export function indexItems(added: ItemRef[]): ItemIndex {
   const spellings = new Map<string, Spelling[]>();
   const known = new Set<string>();
 
   function add({ category, item }: ItemRef): void {
-    const identity = markedWords(item).join(' ');
-    if (known.has(identity)) {
+    const id = itemId(item);
+    if (known.has(id)) {
       return;
     }
-    known.add(identity);
+    known.add(id);
     const ref = { category, item };
     for (const words of spellingsOf(item).map(markedWords)) {
       const key = keyOf(words);

@@ -3,6 +3,7 @@ export const PRICE_LIMITS = {
   source: { min: 1, max: 120 },
   // The floor catches a spreadsheet that has turned 10.000 into 10.
   price: { min: 100, max: 2_000_000_000 },
+  rangeRatio: 10,
   earliestDay: '2000-01-01',
   tableRows: 5000,
   tableLength: 2_000_000,

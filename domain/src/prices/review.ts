@@ -11,11 +11,11 @@ export type Concern =
   | { kind: 'newItem'; id: string; record: PriceRecord }
   | { kind: 'jump' | 'replaces'; id: string; record: PriceRecord; other: PricePoint };
 
-export type Merge = {
+type Merge = {
   /** The series with the records in it, oldest first. */
   points: PricePoint[];
   /** The records that aren't already published just so. */
-  changed: PriceRecord[];
+  written: PriceRecord[];
   concerns: Concern[];
 };
 
@@ -37,17 +37,17 @@ function isJump(from: PricePoint, to: PricePoint): boolean {
 /** Lays one series' new records over its published points. */
 export function mergeRecords(published: PricePoint[], records: PriceRecord[]): Merge {
   const before = new Map(published.map(point => [point.recordedOn, point]));
-  const changed = records.filter(record => {
+  const written = records.filter(record => {
     const old = before.get(record.recordedOn);
     return !old || !isSamePoint(old, record);
   });
-  const changedOn = new Map(changed.map(record => [record.recordedOn, record]));
-  const points = [...new Map([...before, ...changedOn]).values()]
+  const writtenOn = new Map(written.map(record => [record.recordedOn, record]));
+  const points = [...new Map([...before, ...writtenOn]).values()]
     .map(pointOf)
     .sort((a, b) => (a.recordedOn < b.recordedOn ? -1 : 1));
 
   const concerns = points.flatMap(({ recordedOn }, index) => {
-    const record = changedOn.get(recordedOn);
+    const record = writtenOn.get(recordedOn);
     if (!record) {
       return [];
     }
@@ -56,13 +56,13 @@ export function mergeRecords(published: PricePoint[], records: PriceRecord[]): M
     const found = old ? [concernOf('replaces', record, old)] : [];
     if (earlier && isJump(earlier, record)) {
       found.push(concernOf('jump', record, earlier));
-    } else if (later && !changedOn.has(later.recordedOn) && isJump(record, later)) {
+    } else if (later && !writtenOn.has(later.recordedOn) && isJump(record, later)) {
       // A backdated record sets the change of the one after it.
       found.push(concernOf('jump', record, later));
     }
     return found;
   });
-  return { points, changed, concerns };
+  return { points, written, concerns };
 }
 
 /** One concern for each item that is neither in the catalogue nor `published`. */

@@ -61,11 +61,12 @@ export const prices: English<'prices'> = {
     correctHint:
       'If the date, region or item is wrong, delete this price and enter it again.',
     itemPlaceholder: 'Example: Urea, Cà Mau',
-    unitHint: 'Examples: kg, 50 kg bag, tonne, chục',
+    unitPlaceholder: 'Examples: kg, 50 kg bag, tonne, chục',
     priceHint: 'One price, or a range such as 5,900 - 6,000',
     sourcePlaceholder: 'Example: An Giang trade office',
     submit: 'Publish',
     confirmTitle: 'Publish this price anyway?',
+    confirm: 'Yes, publish',
   },
   table: {
     title: 'Publish prices',
@@ -73,15 +74,15 @@ export const prices: English<'prices'> = {
     hint: 'Copy it from Excel or Google Sheets with its headings: Category, Item, Unit, Region, Price, Date, Source.',
     example:
       'Category; Item; Unit; Region; Price; Date; Source\nFertilizer; Urea; kg; Mekong; 10,500; {{day}}; Ô Môn dealer',
-    otherWays: 'Other ways',
+    paste: 'Paste what you copied',
   },
   sheet: {
     title: 'The last sheet',
     open: 'Start from the last sheet',
     detail: 'Change only the prices that moved',
     hint: 'Change the prices that moved. Clear any that you want left out.',
-    sourceHint: 'Left blank, each row keeps its source.',
-    priceLabel: '{{item}} (₫/{{unit}})',
+    sameSource: 'Keep each row’s source',
+    leftOut: 'Left out',
     was: 'Was {{price}}',
     empty: 'No sheet here yet',
     emptyText: 'Choose another region, or go back and paste a table.',
@@ -117,7 +118,7 @@ export const prices: English<'prices'> = {
     },
     concern: {
       newItem: '“{{item}}” is not in the catalogue yet. Check its spelling.',
-      jump: '{{percent}}% against {{price}} on {{day}}.',
+      jump: 'From {{from}} on {{fromDay}} to {{to}} on {{toDay}} ({{percent}}%).',
       replaces: '{{price}} ({{source}}) is already published for this day.',
     },
     publish_one: 'Publish 1 price',
@@ -125,6 +126,7 @@ export const prices: English<'prices'> = {
   },
   published_one: '1 price published',
   published_other: '{{count}} prices published',
+  seePrices: 'See the prices',
   fault: {
     noHeader:
       'No row of headings was found. The table needs Category, Item, Unit, Region, Price, Date and Source, separated by tabs, commas or semicolons.',
@@ -152,6 +154,7 @@ export const prices: English<'prices'> = {
     otherCategory:
       '“{{text}}” belongs to the other category. Check whether it is fertilizer or produce.',
     priceBounds: '“{{text}}” is outside {{min}} to {{max}} đồng. Write the whole amount.',
+    wideRange: 'The ends of “{{text}}” are too far apart. Write both amounts in full.',
     futureDay: '{{day}} has not come yet. Write the date as day/month/year.',
     ancientDay: '{{day}} is too long ago. Check the year.',
     repeatedRow:

@@ -58,11 +58,12 @@ export const prices = {
     correctTitle: 'Sửa giá',
     correctHint: 'Nếu sai ngày, vùng hay mặt hàng, hãy xóa giá này rồi nhập lại.',
     itemPlaceholder: 'Ví dụ: Urê Cà Mau',
-    unitHint: 'Ví dụ: kg, bao 50 kg, tấn, chục',
+    unitPlaceholder: 'Ví dụ: kg, bao 50 kg, tấn, chục',
     priceHint: 'Một giá, hoặc một khoảng như 5.900 - 6.000',
     sourcePlaceholder: 'Ví dụ: Sở Công Thương An Giang',
     submit: 'Đăng giá',
     confirmTitle: 'Vẫn đăng giá này?',
+    confirm: 'Vẫn đăng',
   },
   table: {
     title: 'Đăng bảng giá',
@@ -70,15 +71,15 @@ export const prices = {
     hint: 'Chép từ Excel hay Google Trang tính, kèm dòng tên cột: Loại, Mặt hàng, Đơn vị, Vùng, Giá, Ngày, Nguồn.',
     example:
       'Loại; Mặt hàng; Đơn vị; Vùng; Giá; Ngày; Nguồn\nPhân bón; Urê; kg; Miền Tây; 10.500; {{day}}; Đại lý Ô Môn',
-    otherWays: 'Cách nhập khác',
+    paste: 'Dán phần vừa chép',
   },
   sheet: {
     title: 'Bảng giá gần nhất',
     open: 'Dùng lại bảng gần nhất',
     detail: 'Chỉ cần sửa những giá đã đổi',
     hint: 'Sửa giá nào đã đổi, xóa trống giá nào không đăng.',
-    sourceHint: 'Để trống thì mỗi dòng giữ nguồn cũ.',
-    priceLabel: '{{item}} (₫/{{unit}})',
+    sameSource: 'Giữ nguồn cũ của từng dòng',
+    leftOut: 'Không đăng',
     was: 'Giá trước: {{price}}',
     empty: 'Chưa có bảng giá nào ở đây',
     emptyText: 'Hãy chọn vùng khác, hoặc quay lại để dán một bảng.',
@@ -108,12 +109,13 @@ export const prices = {
     },
     concern: {
       newItem: '“{{item}}” chưa có trong danh mục. Hãy xem lại chính tả.',
-      jump: 'Lệch {{percent}}% so với giá {{price}} ngày {{day}}.',
+      jump: 'Từ {{from}} ngày {{fromDay}} thành {{to}} ngày {{toDay}} ({{percent}}%).',
       replaces: 'Ngày này đã đăng giá {{price}} ({{source}}).',
     },
     publish_other: 'Đăng {{count}} giá',
   },
   published_other: 'Đã đăng {{count}} giá',
+  seePrices: 'Xem bảng giá',
   fault: {
     noHeader:
       'Không thấy dòng tên cột. Bảng cần các cột Loại, Mặt hàng, Đơn vị, Vùng, Giá, Ngày, Nguồn, cách nhau bằng tab, dấu phẩy hoặc chấm phẩy.',
@@ -142,6 +144,8 @@ export const prices = {
     otherCategory: '“{{text}}” thuộc loại kia. Hãy xem lại là phân bón hay nông sản.',
     priceBounds:
       '“{{text}}” nằm ngoài khoảng {{min}} đến {{max}} đồng. Hãy ghi đủ số đồng.',
+    wideRange:
+      'Hai đầu của “{{text}}” cách nhau quá xa. Hãy ghi đủ số đồng ở cả hai đầu.',
     futureDay: 'Chưa tới ngày {{day}}. Hãy ghi theo thứ tự ngày/tháng/năm.',
     ancientDay: 'Ngày {{day}} đã quá lâu. Hãy xem lại năm.',
     repeatedRow:
