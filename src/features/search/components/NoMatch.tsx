@@ -2,8 +2,8 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 
 import { Guidance } from '@/components/ui';
-import type { Action } from '@/components/ui';
 
+import type { Action } from '@/components/ui';
 import type { ReactElement } from 'react';
 
 type Props = {

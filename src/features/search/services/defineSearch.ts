@@ -1,8 +1,8 @@
 import { searchTextField } from '@duocmua/domain/search';
 
 import { call, defineSource, FailureError } from '@/api';
-import type { Page } from '@/api';
 
+import type { Page } from '@/api';
 import type { Searchable, SearchFilters, SearchPosts } from '@duocmua/domain/search';
 
 type Args = { text: string; filters: SearchFilters };

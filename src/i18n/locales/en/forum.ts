@@ -1,3 +1,67 @@
 import type { English } from '../../types';
 
-export const forum: English<'forum'> = {};
+export const forum: English<'forum'> = {
+  name: 'Forum',
+  signInReason: 'Sign in to talk with other farmers and with experts.',
+  pane: { discussion: 'Discussion', experts: 'Experts' },
+
+  search: 'Search topics',
+  searchAllCrops: 'Search all crops',
+  chooseView: 'Show topics',
+  view: { newest: 'Newest', active: 'Most active', mine: 'My topics' },
+  viewDetail: {
+    newest: 'Latest topics first',
+    active: 'Latest replies first',
+    mine: 'All that you posted, even if hidden',
+  },
+  none: {
+    atAll: 'No topics yet',
+    ofCrop: 'No topics on this crop yet',
+    mine: 'You haven’t posted yet',
+  },
+  startOne: 'Tap “New topic” to ask something or tell others about your farm.',
+  hidden: 'Hidden',
+
+  newTopic: 'New topic',
+  invite: 'Ask or share with farmers',
+  title: 'Title',
+  titleExample: 'e.g. Yellow leaves on 30-day rice',
+  body: 'Details',
+  bodyExample: 'The variety, its age, when it began, what you have applied…',
+  post: 'Post topic',
+  posted: 'Topic posted',
+
+  topic: 'Topic',
+  gone: 'This topic is no longer here',
+  goneText: 'It was deleted, or is hidden while it is reviewed.',
+  seeOthers: 'See other topics',
+  deleteTopic: 'Delete this topic?',
+  deleteTopicText: 'Its photos and all its replies go too. This can’t be undone.',
+  like: 'Like',
+  likes_one: '{{count}} like',
+  likes_other: '{{count}} likes',
+
+  reply: 'Reply',
+  replies_one: '{{count}} reply',
+  replies_other: '{{count}} replies',
+  earlierReplies: 'Show earlier replies',
+  noReplies: 'No replies yet',
+  replyFirst: 'Write the first one below.',
+  writeReply: 'Write a reply',
+  deleteReply: 'Delete this reply?',
+
+  stage: {
+    waiting: 'Waiting to send',
+    sending: 'Sending…',
+    failed: 'Not sent',
+    sent: 'Sent',
+  },
+  sendsItself: 'Sends itself when online',
+  everyoneSees: 'Others can see it now',
+  closed: 'The topic was deleted or hidden, so it takes no more replies.',
+  someWaiting_one: '{{count}} reply will send itself when you are online.',
+  someWaiting_other: '{{count}} replies will send themselves when you are online.',
+  someFailed_one: '{{count}} reply of yours couldn’t be sent.',
+  someFailed_other: '{{count}} replies of yours couldn’t be sent.',
+  openTopic: 'Open the topic',
+};

@@ -1,1 +1,61 @@
-export const forum = {};
+export const forum = {
+  name: 'Diễn đàn',
+  signInReason: 'Đăng nhập để hỏi đáp với bà con và chuyên gia.',
+  pane: { discussion: 'Thảo luận', experts: 'Hỏi chuyên gia' },
+
+  search: 'Tìm bài viết',
+  searchAllCrops: 'Tìm trong mọi loại cây',
+  chooseView: 'Xem bài theo',
+  view: { newest: 'Mới nhất', active: 'Sôi nổi', mine: 'Bài của tôi' },
+  viewDetail: {
+    newest: 'Bài vừa đăng lên trước',
+    active: 'Bài vừa có trả lời lên trước',
+    mine: 'Mọi bài bạn đã đăng, kể cả bài bị ẩn',
+  },
+  none: {
+    atAll: 'Chưa có bài viết nào',
+    ofCrop: 'Chưa có bài nào về cây này',
+    mine: 'Bạn chưa đăng bài nào',
+  },
+  startOne: 'Bấm “Đăng bài mới” để hỏi hoặc kể chuyện ruộng vườn của bạn.',
+  hidden: 'Đang bị ẩn',
+
+  newTopic: 'Đăng bài mới',
+  invite: 'Hỏi và chia sẻ với bà con',
+  title: 'Tiêu đề',
+  titleExample: 'Ví dụ: Lúa 30 ngày bị vàng lá',
+  body: 'Nội dung',
+  bodyExample: 'Giống gì, bao nhiêu ngày, bị từ khi nào, đã bón hay phun gì…',
+  post: 'Đăng bài',
+  posted: 'Đã đăng bài',
+
+  topic: 'Bài viết',
+  gone: 'Bài viết này không còn nữa',
+  goneText: 'Bài đã bị xóa hoặc đang bị ẩn để xem xét.',
+  seeOthers: 'Xem bài khác',
+  deleteTopic: 'Xóa bài viết này?',
+  deleteTopicText: 'Ảnh và mọi trả lời trong bài cũng bị xóa, không lấy lại được.',
+  like: 'Thích',
+  likes_other: '{{count}} thích',
+
+  reply: 'Trả lời',
+  replies_other: '{{count}} trả lời',
+  earlierReplies: 'Xem trả lời cũ hơn',
+  noReplies: 'Chưa có ai trả lời',
+  replyFirst: 'Bạn có thể viết vào ô bên dưới.',
+  writeReply: 'Viết trả lời',
+  deleteReply: 'Xóa trả lời này?',
+
+  stage: {
+    waiting: 'Đang chờ gửi',
+    sending: 'Đang gửi…',
+    failed: 'Không gửi được',
+    sent: 'Đã gửi',
+  },
+  sendsItself: 'Tự gửi khi có mạng',
+  everyoneSees: 'Bà con đã xem được',
+  closed: 'Bài viết đã bị xóa hoặc bị ẩn nên không nhận trả lời nữa.',
+  someWaiting_other: '{{count}} trả lời của bạn sẽ tự gửi khi có mạng.',
+  someFailed_other: '{{count}} trả lời của bạn không gửi được.',
+  openTopic: 'Mở bài viết',
+};

@@ -1,0 +1,68 @@
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AuthorLine, Card, Column, Pill, RemotePhoto, Row, Text } from '@/components/ui';
+import { useAppNavigation } from '@/features/shell';
+import { useFormat } from '@/i18n';
+import { radius, size } from '@/theme';
+
+import { handOver } from '../services/topics';
+
+import { LikeButton } from './LikeButton';
+import { PostAction } from './PostAction';
+
+import type { TopicRow } from '@duocmua/domain/forum';
+import type { ReactElement } from 'react';
+
+export function TopicCard({ topic }: { topic: TopicRow }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const { replyCount: count, photoUrls } = topic;
+
+  function open(): void {
+    handOver(topic);
+    navigation.navigate('Topic', { topicId: topic.id });
+  }
+
+  const footer = (
+    <Row gap="md" wrap>
+      {topic.status === 'visible' ? (
+        <LikeButton post={topic} />
+      ) : (
+        <Pill tone="amber" icon={EyeOff} label={t('forum.hidden')} />
+      )}
+      <PostAction
+        icon={MessageCircle}
+        label={count > 0 ? t('forum.replies', { count }) : t('forum.reply')}
+        onPress={open}
+      />
+    </Row>
+  );
+
+  return (
+    <Card onPress={open} footer={footer} testID="topic-row">
+      <AuthorLine
+        author={topic}
+        detail={`${format.crop(topic.crop)} · ${format.age(topic.createdAt)}`}
+      />
+      <Row gap="md" top>
+        <Column gap="xs" fill>
+          <Text variant="heading" numberOfLines={3}>
+            {topic.title}
+          </Text>
+          <Text color="inkSoft" numberOfLines={2}>
+            {topic.excerpt}
+          </Text>
+        </Column>
+        {photoUrls.length > 0 && <RemotePhoto url={photoUrls[0]} style={styles.photo} />}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { width: size.thumbnail, height: size.thumbnail, borderRadius: radius.row },
+});

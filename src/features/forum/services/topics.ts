@@ -1,0 +1,81 @@
+import { TOPIC_SEARCH } from '@duocmua/domain/forum';
+import { idField } from '@duocmua/domain/validation';
+
+import {
+  call,
+  changeLocal,
+  createDoc,
+  defineSource,
+  fetchGuardedDoc,
+  patchRow,
+  patchValue,
+  putValue,
+  refreshSources,
+  removeDoc,
+  serverTime,
+} from '@/api';
+import { defineSearch } from '@/features/search';
+
+import { newPost } from './newPost';
+
+import type { LocalValue } from '@/api';
+import type { ListTopics, Topic, TopicRow } from '@duocmua/domain/forum';
+
+export const topicList = defineSource({
+  name: 'topics',
+  scope: 'personal',
+  keep: 8,
+  fetch: (filter: Omit<ListTopics['input'], 'cursor'>, cursor) =>
+    call<ListTopics>('listTopics', { ...filter, cursor }),
+});
+
+export const topicSearch = defineSearch(TOPIC_SEARCH);
+
+export const topicSource = defineSource({
+  name: 'topic',
+  scope: 'personal',
+  fetch: async (id: string) =>
+    idField.safeParse(id).success ? fetchGuardedDoc<Topic>(`topics/${id}`) : null,
+});
+
+/** The row last tapped, which stands in for its topic until the whole body comes. */
+export const openedRow: LocalValue<TopicRow | null> = {
+  name: 'openedTopic',
+  scope: 'personal',
+  initial: null,
+};
+
+export function handOver(row: TopicRow): void {
+  Promise.allSettled([
+    changeLocal(openedRow, () => row),
+    patchValue(topicSource, row.id, saved => saved && { ...row, body: saved.body }),
+  ]);
+}
+
+export async function patchTopicRows(
+  id: string,
+  change: (row: TopicRow) => TopicRow | null,
+): Promise<void> {
+  await Promise.all([patchRow(topicList, id, change), patchRow(topicSearch, id, change)]);
+}
+
+export async function postTopic(
+  id: string,
+  content: Pick<Topic, 'crop' | 'title' | 'body' | 'photoUrls'>,
+): Promise<string> {
+  const fixed = { ...newPost(), replyCount: 0 };
+  await createDoc(`topics/${id}`, content, {
+    ...fixed,
+    createdAt: serverTime(),
+    lastActivityAt: serverTime(),
+  });
+  const times = { createdAt: Date.now(), lastActivityAt: Date.now() };
+  await putValue(topicSource, id, { id, ...content, ...fixed, ...times });
+  refreshSources(topicList);
+  return id;
+}
+
+export async function deleteTopic(id: string): Promise<void> {
+  await removeDoc(`topics/${id}`);
+  await Promise.all([patchTopicRows(id, () => null), putValue(topicSource, id, null)]);
+}
