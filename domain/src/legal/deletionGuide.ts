@@ -5,7 +5,9 @@ import type { Language } from '../text';
 
 const { grace, latest } = DELETION_DAYS;
 
-export const DELETION_EFFECTS: Record<Language, Section> = {
+type Effects = Section & { paragraphs: [wait: string, deleted: string, kept: string] };
+
+export const DELETION_EFFECTS: Record<Language, Effects> = {
   vi: {
     heading: 'Khi xóa tài khoản',
     paragraphs: [

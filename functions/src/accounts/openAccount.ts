@@ -16,8 +16,10 @@ import { syncClaims } from './roles';
 import type { Services } from '../core';
 import type { Account, NewAccount, OpenAccount } from '@duocmua/domain/accounts';
 
+type Stores = Pick<Services, 'db' | 'auth' | 'clock'>;
+
 /** Writes nothing when the record already exists or the code drawn is taken. */
-async function createAccount({ db, clock }: Services, uid: string): Promise<void> {
+async function createAccount({ db, clock }: Stores, uid: string): Promise<void> {
   const fields: Omit<NewAccount, 'id' | 'createdAt'> = {
     authUid: uid,
     roles: ['farmer'],
@@ -39,7 +41,7 @@ async function createAccount({ db, clock }: Services, uid: string): Promise<void
 }
 
 /** The account of an Auth user, made with its referral code and role claim if need be. */
-export async function ensureAccount(services: Services, uid: string): Promise<Account> {
+export async function ensureAccount(services: Stores, uid: string): Promise<Account> {
   const user = await services.auth.getUser(uid).catch(nullOn('auth/user-not-found'));
   // A token outlives its user by up to an hour, and must not bring a purged account back.
   if (!user || user.disabled) {
