@@ -5,6 +5,7 @@ const clean = [
   'src/device/ports.ts',
   'node_modules/some-library/dev/index.js',
   'node_modules/@firebase/app/dist/esm/index.esm.js',
+  'node_modules/@firebase/app/node_modules/idb/build/index.cjs',
   'node_modules/@firebase/app-check/dist/index.cjs.js',
 ];
 

@@ -1,6 +1,6 @@
 const DEVELOPMENT_FILE = /^(dev|test)\/|\.test\.tsx?$/;
 // Two builds of one installed copy would each keep their own list of apps, as two copies would.
-const FIREBASE_APP = /(^|\/)node_modules\/@firebase\/app\/.*\.[cm]?js$/;
+const FIREBASE_APP = /(^|\/)node_modules\/@firebase\/app\/dist\/.*\.[cm]?js$/;
 
 /** What is wrong with a release bundle made of these files, given from the project's root. */
 export function releaseFaults(files: string[]): string[] {
