@@ -1,13 +1,8 @@
-const path = require('node:path');
-
 const { mergeConfig } = require('@react-native/metro-config');
-
-const rootPattern = path.dirname(__dirname).replace(/\W/g, '\\$&');
 
 // The browser build. It swaps the renderer and nothing else.
 module.exports = mergeConfig(require('../metro.config'), {
   resolver: {
-    blockList: new RegExp(`^${rootPattern}/(\\.local|android|build|ios|model)(/|$)`),
     platforms: ['web'],
     resolverMainFields: ['browser', 'module', 'main'],
     unstable_conditionNames: ['browser'],
