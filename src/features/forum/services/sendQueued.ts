@@ -13,6 +13,7 @@ import {
 
 import { postReply, replyList } from './replies';
 import { changeQueued, isDue, replyQueue } from './replyQueue';
+import { topicSource } from './topics';
 
 import type { QueuedReply } from './replyQueue';
 import type { Failure } from '@/types/loading';
@@ -46,6 +47,10 @@ async function send(reply: QueuedReply, uid: string): Promise<Failure | null> {
     return failure;
   }
   await mark({ stage: failure ? 'failed' : 'sent', failure });
+  if (failure) {
+    // Most likely the topic has gone, which its screen should then say.
+    refreshSources(topicSource);
+  }
   return null;
 }
 
