@@ -1,3 +1,6 @@
+import { DAY_MS } from '@duocmua/domain/dates';
+import { blockId } from '@duocmua/domain/moderation';
+
 import { notify } from '../../functions/src/notices';
 import { setUpServer } from '../support/server';
 
@@ -84,6 +87,24 @@ test("a notice follows its actor's name", async () => {
     await server.write(`users/${actor.id}`, { displayName: 'Cô Bảy' }),
   );
   expect(await server.list('notices')).toMatchObject([{ actorName: 'Cô Bảy' }]);
+});
+
+test("a blocked person's reply is silent, but their answer as an expert is not", async () => {
+  await server.write(`blocks/${blockId(member.id, 'pest')}`, { userId: member.id });
+  await tell('a', { actorId: 'pest' });
+  await tell('b', { actorId: 'pest', kind: 'answer' });
+  expect(await server.list('notices')).toMatchObject([{ kind: 'answer' }]);
+});
+
+test('a read notice goes after 90 days, and an unread one stays', async () => {
+  await Promise.all([tell('read'), tell('unread')]);
+  await mark({ targetId: 'read' });
+  server.clock.advance(90 * DAY_MS);
+  await server.runJob('sweepNotices');
+  expect(await server.list('notices')).toHaveLength(2);
+  server.clock.advance(1);
+  await server.runJob('sweepNotices');
+  expect(await server.list('notices')).toMatchObject([{ isRead: false }]);
 });
 
 server.testGuards('markNoticesRead', {

@@ -1,12 +1,14 @@
 import type { Byline } from '../accounts';
 
+export const POST_TYPES = ['topic', 'reply', 'listing'] as const;
+
+export type PostType = (typeof POST_TYPES)[number];
+
 export const POST_COLLECTIONS = {
   topic: 'topics',
   reply: 'replies',
   listing: 'listings',
 } as const;
-
-export type PostType = keyof typeof POST_COLLECTIONS;
 
 /** All null for a former member. */
 export type Person = { id: string | null; name: string | null; avatarUrl: string | null };

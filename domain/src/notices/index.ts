@@ -2,7 +2,7 @@ import type { Call } from '../calls';
 
 /** What a tap on a notice opens. */
 export type NoticeTarget = {
-  type: 'topic' | 'question' | 'thread' | 'listing' | 'profile';
+  type: 'topic' | 'question' | 'thread' | 'listing' | 'profile' | 'rules';
   id: string;
 };
 
@@ -17,7 +17,12 @@ export type NoticeKind =
   | 'postRestored'
   | 'postRemoved'
   | 'expertGranted'
-  | 'expertRevoked';
+  | 'expertRevoked'
+  | 'editorGranted'
+  | 'editorRevoked'
+  | 'banned'
+  | 'unbanned'
+  | 'paused';
 
 /** `notices/{id}`, written by the server alone. */
 export type Notice = {
@@ -25,7 +30,7 @@ export type Notice = {
   userId: string;
   kind: NoticeKind;
   target: NoticeTarget;
-  /** The start of the title or question that it is about. */
+  /** The start of the title or question that it is about, or when a pause ends. */
   subject: string;
   actorId: string | null;
   actorName: string | null;

@@ -29,4 +29,4 @@ export type {
 } from './services';
 export { sweepJob } from './sweepJob';
 export { trigger } from './trigger';
-export type { Written } from './trigger';
+export type { Trigger, Written } from './trigger';

@@ -1,4 +1,5 @@
 import { markNoticesRead } from './markNoticesRead';
+import { sweepNotices } from './sweepNotices';
 
 import type { Feature } from '../core';
 
@@ -6,6 +7,7 @@ export { notify } from './notify';
 
 export const notices: Feature = {
   callables: [markNoticesRead],
+  jobs: { sweepNotices },
   holdings: [
     {
       collection: 'notices',

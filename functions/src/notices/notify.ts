@@ -1,10 +1,11 @@
+import { blockId } from '@duocmua/domain/moderation';
 import { excerpt } from '@duocmua/domain/text';
 import { FieldValue } from 'firebase-admin/firestore';
 
 import { accountRef, fromSnapshot, stableId, unlessMissing } from '../core';
 
 import type { Services } from '../core';
-import type { Notice } from '@duocmua/domain/notices';
+import type { Notice, NoticeKind } from '@duocmua/domain/notices';
 
 type NewNotice = Pick<Notice, 'kind' | 'target' | 'subject'> &
   Partial<Pick<Notice, 'actorId' | 'actorName'>> & {
@@ -17,6 +18,9 @@ type NewNotice = Pick<Notice, 'kind' | 'target' | 'subject'> &
   };
 
 const SUBJECT_LENGTH = 120;
+
+// Someone who asked an expert still needs to hear of the answer.
+const SILENCED_BY_BLOCK: NoticeKind[] = ['reply', 'message'];
 
 /** Safe to repeat. Nobody is told of their own act, and a missing account gets nothing. */
 export async function notify(
@@ -35,6 +39,12 @@ export async function notify(
   } = notice;
   if (!userId || userId === actorId) {
     return;
+  }
+  if (actorId && SILENCED_BY_BLOCK.includes(kind)) {
+    const block = await db.collection('blocks').doc(blockId(userId, actorId)).get();
+    if (block.exists) {
+      return;
+    }
   }
   const ref = db.collection('notices').doc(stableId('notice', userId, kind, key));
   await db
