@@ -1,3 +1,4 @@
+export { ACT_LOOKS } from './components/actLooks';
 export { BlockedGuard } from './components/BlockedGuard';
 export { HiddenNote } from './components/HiddenNote';
 export { PostMenu } from './components/PostMenu';

@@ -10,6 +10,7 @@ import { block, unblock } from '../services/blocks';
 
 import { useIsBlocked } from './useBlocked';
 
+import type { Action } from '@/api';
 import type { SheetOption } from '@/components/ui';
 import type { Person } from '@duocmua/domain/moderation';
 
@@ -19,31 +20,42 @@ type Blocking = {
   isBusy: boolean;
 };
 
-export function useBlockOption(person: Person): Blocking {
+export function useUnblock(name: string | null): Action<[uid: string]> {
+  const { t } = useTranslation();
+  return useToastAction(async uid => {
+    await unblock(uid);
+    showToast(t('moderation.block.undone', { name }));
+  });
+}
+
+function useBlock(person: Person): Action<[uid: string]> {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const uid = useMemberId();
-  const { id, name } = person;
-  const isBlocked = useIsBlocked(id);
-
-  const { run, isBusy } = useToastAction(async (otherId: string) => {
-    if (isBlocked) {
-      await unblock(otherId);
-      showToast(t('moderation.block.undone', { name }));
-    } else if (
-      await confirm({
-        title: t('moderation.block.question', { name }),
-        text: t('moderation.block.effect'),
-        confirmLabel: t('moderation.block.confirm'),
-        danger: true,
-      })
-    ) {
-      await block(otherId, person);
+  const { name } = person;
+  return useToastAction(async uid => {
+    const isSure = await confirm({
+      title: t('moderation.block.question', { name }),
+      text: t('moderation.block.effect'),
+      confirmLabel: t('moderation.block.confirm'),
+      danger: true,
+    });
+    if (isSure) {
+      await block(uid, person);
       showToast(t('moderation.block.done', { name }));
     }
   });
+}
 
-  if (!id || id === uid) {
+export function useBlockOption(person: Person): Blocking {
+  const { t } = useTranslation();
+  const { id, name } = person;
+  const isSelf = useMemberId() === id;
+  const isBlocked = useIsBlocked(id);
+  const blocking = useBlock(person);
+  const unblocking = useUnblock(name);
+  const { run, isBusy } = isBlocked ? unblocking : blocking;
+
+  if (!id || isSelf) {
     return { isBusy };
   }
   const option: SheetOption = {

@@ -1,4 +1,11 @@
-import { callWrite, currentMember, defineSource, fetchPage, refreshSources } from '@/api';
+import {
+  callWrite,
+  currentMember,
+  defineSource,
+  fetchPage,
+  patchRow,
+  refreshSources,
+} from '@/api';
 
 import type { Filter, RowQuery } from '@/api';
 import type { MarkNoticesRead, Notice } from '@duocmua/domain/notices';
@@ -18,7 +25,16 @@ export const inbox = defineSource({
     fetchPage<Notice>(noticesOf(currentMember().id), cursor),
 });
 
-export async function markRead(which: MarkNoticesRead['input']): Promise<void> {
+export async function markRead(
+  which: { targetId: string } | { upTo: number },
+): Promise<void> {
   await callWrite<MarkNoticesRead>('markNoticesRead', which);
   refreshSources(inbox);
+}
+
+/** Opening the item mustn't wait for this, so on a failure the notice just stays unread. */
+export function markOneRead(id: string): void {
+  callWrite<MarkNoticesRead>('markNoticesRead', { id })
+    .then(() => patchRow(inbox, id, notice => ({ ...notice, isRead: true })))
+    .catch(() => undefined);
 }

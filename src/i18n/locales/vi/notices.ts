@@ -1,1 +1,37 @@
-export const notices = {};
+export const notices = {
+  unread: 'Chưa đọc',
+  readAll: 'Đánh dấu đã đọc hết',
+  empty: 'Chưa có thông báo',
+  emptyText:
+    'Khi có người trả lời bài viết, câu hỏi hay nhắn tin cho bạn, thông báo sẽ hiện ở đây.',
+  permission: {
+    why: 'Cho phép điện thoại báo khi có câu trả lời hay tin nhắn mới.',
+    turnOn: 'Bật thông báo',
+    inSettings: 'Hãy cho phép Được Mùa gửi thông báo trong Cài đặt.',
+  },
+  title: {
+    reply: '{{name}} đã trả lời bài viết của bạn',
+    answer: '{{name}} đã trả lời câu hỏi của bạn',
+    followUp: '{{name}} nhắn thêm về câu hỏi',
+    questionUnanswered: 'Câu hỏi đã đóng vì chưa có chuyên gia trả lời',
+    message: '{{name}} đã nhắn tin cho bạn',
+    listingExpiring: 'Tin đăng của bạn sắp hết hạn',
+    postHidden: 'Nội dung của bạn bị báo cáo và đang tạm ẩn',
+    postRestored: 'Nội dung của bạn đã hiện lại',
+    postRemoved: 'Nội dung của bạn đã bị gỡ vì trái quy tắc',
+    expertGranted: 'Bạn đã trở thành chuyên gia',
+    expertRevoked: 'Bạn không còn là chuyên gia',
+    editorGranted: 'Bạn đã trở thành biên tập viên',
+    editorRevoked: 'Bạn không còn là biên tập viên',
+    banned: 'Tài khoản của bạn đã bị khóa',
+    unbanned: 'Tài khoản của bạn đã được mở khóa',
+    paused: 'Tài khoản tạm dừng vì gửi quá nhiều',
+  },
+  body: {
+    expertGranted: 'Bạn sẽ thấy câu hỏi về những cây trồng có trong hồ sơ của mình.',
+    editorGranted: 'Công cụ biên tập nằm trong menu bên trái.',
+    banned: 'Bạn vẫn đọc được nhưng không đăng hay gửi được. Bấm để xem cách khiếu nại.',
+    unbanned: 'Bạn lại có thể đăng bài và nhắn tin.',
+    paused: 'Bạn gửi tiếp được sau {{until}}. Bản nháp vẫn còn trên máy.',
+  },
+};

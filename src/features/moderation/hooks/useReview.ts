@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+
+import { showToast, useConfirm } from '@/components/ui';
+import { useToastAction } from '@/features/shell';
+
+import { review } from '../services/queue';
+
+import type { Action } from '@/api';
+import type { Decision, ReportedPost } from '@duocmua/domain/moderation';
+
+export function useReview(post: ReportedPost): Record<Decision, Action<[]>> {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+
+  const restore = useToastAction(async () => {
+    await review(post, 'restore');
+    showToast(
+      t(post.hiddenAt ? 'moderation.act.postRestored' : 'moderation.act.postKept'),
+    );
+  });
+
+  const remove = useToastAction(async () => {
+    const isSure = await confirm({
+      title: t('moderation.queue.removeQuestion'),
+      text: t('moderation.queue.removeEffect'),
+      confirmLabel: t('moderation.queue.remove'),
+      danger: true,
+    });
+    if (isSure) {
+      await review(post, 'remove');
+      showToast(t('moderation.act.postRemoved'));
+    }
+  });
+
+  return { restore, remove };
+}
