@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useRef } from 'react';
 
 import { useList, useRead } from '@/api';
+import { useItemNotices } from '@/features/notices';
 import { useMember } from '@/features/session';
 import { useStableCallback } from '@/hooks/useStableCallback';
 
@@ -16,6 +17,7 @@ type Conversation = {
 };
 
 export function useConversation(questionId: string): Conversation {
+  const { id: uid, unreadNotices } = useMember();
   const question = useRead(questionById, questionId);
   const followUps = useList(followUpsOf, questionId);
   const rows = useMemo(() => [...followUps.rows].reverse(), [followUps.rows]);
@@ -24,8 +26,11 @@ export function useConversation(questionId: string): Conversation {
     followUps.refresh();
   });
 
+  useItemNotices(questionId, {
+    awaitsAnswer: uid === question.data?.askerId || uid === question.data?.expertId,
+  });
+
   // The account is already watched, so a new notice tells of an answer at no further cost.
-  const { unreadNotices } = useMember();
   const seen = useRef(unreadNotices);
   useEffect(() => {
     if (unreadNotices > seen.current) {

@@ -1,4 +1,3 @@
-import { excerpt } from '@duocmua/domain/text';
 import { memo } from 'react';
 
 import { MenuRow, RowGroup } from '@/components/ui';
@@ -10,7 +9,7 @@ import { KIND_ICONS } from './kindIcons';
 import type { Pest } from '@duocmua/domain/pests';
 import type { ReactElement } from 'react';
 
-const EXCERPT_LENGTH = 62;
+const firstSentence = (text: string): string => text.replace(/\. .*/s, '.');
 
 const PestRow = memo(function Row({ pest }: { pest: Pest }): ReactElement {
   const language = useLanguage();
@@ -19,7 +18,7 @@ const PestRow = memo(function Row({ pest }: { pest: Pest }): ReactElement {
     <MenuRow
       icon={KIND_ICONS[pest.kind]}
       label={pest.name[language]}
-      detail={excerpt(pest.symptoms[language], EXCERPT_LENGTH)}
+      detail={firstSentence(pest.symptoms[language])}
       onPress={() => navigation.navigate('Pest', { crop: pest.crop, label: pest.label })}
     />
   );
