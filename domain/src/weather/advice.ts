@@ -1,4 +1,4 @@
-import { readingsAfter } from './hours';
+import { known, readingsAfter } from './hours';
 
 import type { Hours, Reading } from './forecast';
 
@@ -12,9 +12,6 @@ export type Finding = { rule: AdviceRule } & (
 );
 
 type Rule = { measure(readings: Reading[]): number; warns(figure: number): boolean };
-
-const known = (readings: Reading[]): number[] =>
-  readings.filter(reading => reading !== null);
 
 function totalRain(readings: Reading[]): number {
   // A hundred tenths of a millimetre add up to just under 10 in floating point.

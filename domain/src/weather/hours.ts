@@ -5,6 +5,9 @@ import type { Conditions, Hours, Measure, Reading } from './forecast';
 const indexAt = ({ start }: Hours, time: number): number =>
   Math.floor((time - start) / HOUR_MS);
 
+export const known = (readings: Reading[]): number[] =>
+  readings.filter(reading => reading !== null);
+
 /** The last stamp at or before `time`. */
 export function stampAt(hours: Hours, time: number): number {
   return hours.start + indexAt(hours, time) * HOUR_MS;

@@ -2,6 +2,7 @@ export { adviceFor } from './advice';
 export type { AdviceRule, Finding } from './advice';
 export type * from './forecast';
 export { FORECAST_DAYS, FORECAST_LIFE_MS } from './limits';
+export { foldNights } from './nights';
 export { outlookAt } from './outlook';
 export type { Outlook } from './outlook';
 export { kmBetween, placeNear, roundPoint } from './points';

@@ -14,12 +14,12 @@ const LIMITS = {
   dryHours: { good: 6, avoid: 3 },
 };
 
-/** Each reason with its rating, the gravest first. An hour takes the first that holds. */
+/** Each reason with its rating. An hour takes the first that holds. */
 const RATINGS = {
+  night: 'night',
   rainSoon: 'avoid',
   heavyRain: 'avoid',
   strongWind: 'avoid',
-  night: 'night',
   scorching: 'avoid',
   breezy: 'poor',
   unknown: 'unknown',
@@ -69,10 +69,10 @@ function rateHour(hours: Hours, time: number, now: number): SprayHour {
     moments.map(moment => judge(rule, hours, moment).state),
   );
   const holds: Record<SprayReason, boolean> = {
+    night: isDay === 0,
     rainSoon: rain.slice(0, LIMITS.dryHours.avoid).some(mm => exceeds(mm, 0)),
     heavyRain: rainAdvice.includes('warns'),
     strongWind: windAdvice.includes('warns') || exceeds(wind, LIMITS.wind.avoid),
-    night: isDay === 0,
     scorching:
       exceeds(temperature, LIMITS.temperature.avoid) ||
       exceeds(drying, LIMITS.deltaT.avoid),

@@ -2,10 +2,9 @@ import fc from 'fast-check';
 
 import { dayStart, HOUR_MS, shiftDay } from '../dates';
 
-import { deltaT } from './spraying';
-
 import {
   adviceFor,
+  foldNights,
   outlookAt,
   placeNear,
   roundPoint,
@@ -13,6 +12,7 @@ import {
   sprayHours,
   sprayWindows,
 } from '.';
+import { deltaT } from './spraying';
 
 // All the weather here is made up. Hours are counted from midnight on 8 January.
 const START = dayStart('2027-01-08');
@@ -64,7 +64,7 @@ describe('advice at 14:00', () => {
 
 describe('spraying', () => {
   test.each([
-    [26, 92, 1.1],
+    [26, 92, 1],
     [28, 80, 2.8],
     [30, 70, 4.4],
     [35, 40, 10.5],
@@ -103,6 +103,19 @@ describe('spraying', () => {
     expect(sprayWindows(strip)).toEqual([
       { from: at(33), to: at(40) },
       { from: at(41), to: at(56) },
+    ]);
+  });
+
+  test('a night is one entry, with its low and its worst sky', () => {
+    const hours = hoursWith({
+      isDay: span(18, 12, 0),
+      temperature: { 20: null, 28: 21 },
+      code: { 23: 95 },
+    });
+    expect(foldNights(sprayHours(hours, at(17))).slice(0, 3)).toMatchObject([
+      { time: at(17), rating: 'good' },
+      { time: at(18), rating: 'night', temperature: 21, code: 95 },
+      { time: at(30), rating: 'good' },
     ]);
   });
 

@@ -37,7 +37,9 @@ export const HourCell = memo(function Cell({
       style={[styles.cell, isChosen && styles.chosen]}
     >
       <Text variant="smallMedium" color="inkSoft">
-        {t('weather.spray.oClock', { hour: Number(clock.slice(0, 2)) })}
+        {hour.rating === 'night'
+          ? t('weather.spray.night')
+          : t('weather.spray.oClock', { hour: Number(clock.slice(0, 2)) })}
       </Text>
       <SkyPicture code={hour.code} isDay={hour.isDay} size={size.icon.lg} />
       <Text variant="smallStrong">{reading('temperature', hour.temperature)}</Text>

@@ -21,7 +21,10 @@ export function SprayStrip({ strip, now }: Props): ReactElement {
   const { t } = useTranslation();
   const dayName = useDayName(now);
   const [chosenTime, setChosenTime] = useState<number>();
-  const chosen = strip.find(({ time }) => time === chosenTime) ?? strip[0];
+  const chosen =
+    strip.find(({ time }) => time === chosenTime) ??
+    strip.find(({ rating }) => rating !== 'night') ??
+    strip[0];
   const days = [...new Set(strip.map(({ time }) => dayOf(time)))];
   return (
     <>

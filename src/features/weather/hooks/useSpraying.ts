@@ -1,5 +1,5 @@
 import { dayOf, formatClock } from '@duocmua/domain/dates';
-import { sprayHours, sprayWindows } from '@duocmua/domain/weather';
+import { foldNights, sprayHours, sprayWindows } from '@duocmua/domain/weather';
 import { useMemo } from 'react';
 
 import { useDayName } from './useDayName';
@@ -10,7 +10,7 @@ type Spraying = { strip: SprayHour[]; windows: { day: string; span: string }[] }
 
 export function useSpraying({ hours, now }: Outlook): Spraying {
   const dayName = useDayName(now);
-  const strip = useMemo(() => sprayHours(hours, now), [hours, now]);
+  const strip = useMemo(() => foldNights(sprayHours(hours, now)), [hours, now]);
   const windows = sprayWindows(strip).map(({ from, to }) => ({
     day: dayName(dayOf(from)),
     span: `${formatClock(from)}–${formatClock(to)}`,

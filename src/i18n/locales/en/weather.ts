@@ -15,13 +15,13 @@ export const weather: English<'weather'> = {
   measures: { rain: 'Rain', wind: 'Wind', humidity: 'Humidity' },
   place: {
     prompt: 'Where is your farm?',
-    why: 'See the weather and the good hours to spray where you work.',
+    why: 'See its weather and the good hours to spray.',
     locate: 'My position',
     pick: 'Pick province',
     near: 'Near {{name}}',
     coordinates: 'Position {{lat}}, {{lon}}',
     denied:
-      'The app may not use your location. Allow it in settings, or pick a province.',
+      'Location access is off for this app. Allow it in settings, or pick a province.',
     unavailable: 'Your position wasn’t found. Turn location on, or pick a province.',
     openSettings: 'Open settings',
   },
@@ -64,11 +64,12 @@ export const weather: English<'weather'> = {
     title: 'Good hours to spray',
     strip: 'Each of the next 48 hours',
     next: 'Spray: {{day}} {{span}}',
-    none: 'No good hour to spray in 48 hours',
+    none: 'No good spray hour found in the next 48',
     hour: '{{day}} {{clock}}: {{rating}}',
+    night: 'Night',
     oClock: '{{hour}}h',
     caveat:
-      'Tap an hour to see why. This is a guide from the forecast; always follow the product’s label.',
+      'Swipe for more hours and tap one to see why. This is a guide from the forecast; always follow the product’s label.',
     ratings: {
       good: 'good to spray',
       caution: 'take care',

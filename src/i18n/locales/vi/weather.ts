@@ -61,11 +61,12 @@ export const weather = {
     title: 'Giờ phun thuốc tốt',
     strip: 'Từng giờ trong 48 giờ tới',
     next: 'Phun tốt: {{day}} {{span}}',
-    none: '48 giờ tới chưa có giờ phun tốt',
+    none: '48 giờ tới chưa thấy giờ phun tốt',
     hour: '{{day}} {{clock}}: {{rating}}',
+    night: 'Đêm',
     oClock: '{{hour}}h',
     caveat:
-      'Chạm vào một giờ để xem lý do. Đây là gợi ý theo dự báo; hãy luôn làm theo nhãn thuốc.',
+      'Vuốt ngang để xem tiếp, chạm một giờ để biết lý do. Đây là gợi ý theo dự báo; hãy luôn làm theo nhãn thuốc.',
     ratings: {
       good: 'phun tốt',
       caution: 'cần cân nhắc',
