@@ -36,11 +36,7 @@ export function TeaserRow({ teaser, isLead }: Props): ReactElement {
         <Text variant={isLead ? 'title' : 'bodyMedium'} numberOfLines={3}>
           {title}
         </Text>
-        {crop ? (
-          <Meta icon={Sprout} text={format.crop(crop)} />
-        ) : (
-          publishedAt !== null && <Meta icon={Clock} text={format.age(publishedAt)} />
-        )}
+        {publishedAt !== null && <Meta icon={Clock} text={format.age(publishedAt)} />}
       </Column>
     </Tappable>
   );

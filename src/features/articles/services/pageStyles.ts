@@ -1,4 +1,4 @@
-import { colors, fonts, radius, space, tones, typeScale } from '@/theme';
+import { colors, radius, space, tones, typeScale } from '@/theme';
 
 import type { TypeVariant } from '@/theme';
 
@@ -7,10 +7,10 @@ function sized(variant: TypeVariant): string {
   return `font-size: ${fontSize}px; line-height: ${lineHeight / fontSize};`;
 }
 
-// The page can't reach the app's font files, so it takes the system's where Inter is absent.
+// The page can't reach the app's font files, so it is set in the phone's own face.
 export const PAGE_STYLES = `
 body { margin: 0; background: ${colors.card}; color: ${colors.ink}; overflow-wrap: break-word;
-  font: ${typeScale.title.fontSize}px/1.6 '${fonts.regular}', system-ui, sans-serif; }
+  font: ${typeScale.title.fontSize}px/1.6 -apple-system, Roboto, Arial, sans-serif; }
 article { max-width: 40em; margin: auto; padding: ${space.lg}px ${space.gutter}px ${space.xxl}px; }
 h1, h2, h3, h4, strong, th { font-weight: 600; }
 h1 { ${sized('headline')} margin: ${space.sm}px 0 ${space.lg}px; }
