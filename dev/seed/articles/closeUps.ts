@@ -53,8 +53,8 @@ export const FERTILIZER = scene(
   INK.dawn,
   halo(INK.straw),
   box([0, 370, 800, 80], INK.soil),
-  put(215, 278, bag(INK.river), 0.74, -6),
-  put(585, 278, bag(INK.red), 0.74, 6),
+  put(200, 278, bag(INK.river), 0.74, -6),
+  put(600, 278, bag(INK.red), 0.74, 6),
   put(400, 240, bag(INK.leaf), 1.06),
   oval(508, 92, 44, INK.deep) + line('M488 92l14 16 26-30', 'white', 10),
 );
@@ -176,7 +176,7 @@ export const CHILI = scene(
   INK.dawn,
   FOLIAGE,
   halo(INK.paper),
-  line('M130-10Q300 130 700 50', INK.leaf, 12),
+  line('M130-10Q280 140 810 26', INK.leaf, 12),
   times(4, step =>
     put(230 + step * 120, 66, leaf(step % 2 ? INK.fresh : INK.deep), 0.8, -34),
   ),

@@ -18,12 +18,12 @@ import {
 } from './shapes';
 
 const horizon = (y: number): string =>
-  sun(560, 96) +
+  sun(600, 74) +
   put(250, 62, CLOUD) +
   treeLine(y) +
   put(90, y + 6, PALM) +
   put(160, y + 6, PALM, 0.72) +
-  put(720, y + 6, PALM, 0.9);
+  put(750, y + 6, PALM, 0.9);
 
 export const PADDY = scene(
   INK.sky,
