@@ -146,4 +146,9 @@ test('a question goes from hand-off to closed', async ({
   await expect(farmer.text('experts.step.closed')).toBeVisible();
   await expect(farmerPhone.page.getByText(ANSWER)).toBeVisible();
   await expect(farmer.field('experts.followUp.write')).toHaveCount(0);
+
+  await expert.field('experts.followUp.write').fill('Chúc vườn mau khỏe');
+  await expert.button('common.send').click();
+  await expect(expert.text('experts.followUp.unsent')).toBeVisible();
+  await expect(expert.text('experts.fault.closed')).toBeVisible();
 });

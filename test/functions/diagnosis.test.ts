@@ -25,8 +25,8 @@ beforeEach(async () => {
   [farmer, base64] = await Promise.all([server.makeMember(), encoded()]);
 });
 
-const diagnose = (attemptId = 'a') =>
-  server.call('diagnose', { attemptId, crop: 'coffee', base64 }, farmer);
+const diagnose = (photoId = 'a') =>
+  server.call('diagnose', { photoId, crop: 'coffee', base64 }, farmer);
 const save = id => server.call('saveDiagnosis', { id, base64 }, farmer);
 const handOff = (id, photo) =>
   server.call('handOffDiagnosis', { id, questionId: 'q', base64: photo }, farmer);
@@ -34,8 +34,8 @@ const remove = async id =>
   server.fire('diagnosisWritten', await server.write(`diagnoses/${id}`, null));
 
 server.testGuards('diagnose', {
-  valid: { attemptId: 'a', crop: 'rice', base64: '' },
-  malformed: [{ attemptId: 'a', crop: 'wheat', base64: '' }],
+  valid: { photoId: 'a', crop: 'rice', base64: '' },
+  malformed: [{ photoId: 'a', crop: 'wheat', base64: '' }],
 });
 server.testGuards('saveDiagnosis', { valid: { id: 'd', base64: '' } });
 server.testGuards('handOffDiagnosis', {
@@ -69,7 +69,7 @@ test.each([
   ['1,601 px', () => encoded({ width: 1601 }), 'tooLarge'],
   ['3 MB', async () => base64.padEnd(4_000_000, 'A'), 'tooLarge'],
 ])('refuses %s before the model sees it', async (_name, upload, reason) => {
-  const input = { attemptId: 'a', crop: 'rice', base64: await upload() };
+  const input = { photoId: 'a', crop: 'rice', base64: await upload() };
   expect(await server.refusal('diagnose', input, farmer)).toEqual({
     code: 'invalid-argument',
     fault: `photos.${reason}`,

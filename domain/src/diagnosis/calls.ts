@@ -5,7 +5,7 @@ import type { CropId } from '../crops';
 /** Records the result but not the photo. The same input gives the same record. */
 export type Diagnose = Call<
   'diagnose',
-  { attemptId: string; crop: CropId; base64: string },
+  { photoId: string; crop: CropId; base64: string },
   Diagnosis
 >;
 

@@ -13,11 +13,11 @@ import type { Diagnose } from '@duocmua/domain/diagnosis';
 export const diagnose = callable<Diagnose>({
   name: 'diagnose',
   access: 'member',
-  input: z.object({ attemptId: idField, crop: cropField, base64: uploadField }),
+  input: z.object({ photoId: idField, crop: cropField, base64: uploadField }),
   limit: { max: 60, per: 'hour' },
   // The network keeps a core busy, so more requests at once would only queue.
   options: { memory: '2GiB', cpu: 2, concurrency: 4 },
-  async handle({ attemptId, crop, base64 }, { db, clock, classifier, uid }) {
+  async handle({ photoId, crop, base64 }, { db, clock, classifier, uid }) {
     const upload = await readUpload(base64);
     const photoHash = hashOf(upload);
     const fields = {
@@ -28,7 +28,7 @@ export const diagnose = callable<Diagnose>({
       photoUrl: null,
       handOff: null,
     };
-    const ref = diagnosisRef(db, stableId('diagnosis', uid, attemptId, crop, photoHash));
+    const ref = diagnosisRef(db, stableId('diagnosis', uid, photoId, crop, photoHash));
     const createdAt = clock.now();
     const discardAt = createdAt + DIAGNOSIS_LIMITS.unsavedMs;
     return db.runTransaction(async transaction => {

@@ -38,7 +38,7 @@ export function ResultScreen({
           `${format.crop(diagnosis.crop)} · ${formatMoment(diagnosis.createdAt)}`
         }
         actions={
-          diagnosis?.discardAt === null && (
+          diagnosis && (
             <IconButton
               icon={Trash}
               label={t('common.delete')}

@@ -32,7 +32,7 @@ export async function diagnosePhoto(photo: DraftPhoto, crop: CropId): Promise<st
   const uid = currentMember().id;
   const diagnosis = await callWrite<Diagnose>(
     'diagnose',
-    { attemptId: photo.id, crop, base64: await readPhoto(photo) },
+    { photoId: photo.id, crop, base64: await readPhoto(photo) },
     WITH_A_PHOTO,
   );
   await changeLocal(
@@ -63,4 +63,6 @@ export async function saveResult({
 export async function deleteDiagnosis(id: string): Promise<void> {
   await removeDoc(`diagnoses/${id}`);
   await patchRow(savedDiagnoses, id, () => null);
+  await putValue(diagnosisById, id, null);
+  await changeLocal(unsavedResults, results => without(results, id));
 }

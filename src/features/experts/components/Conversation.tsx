@@ -20,6 +20,7 @@ import { AskerView } from './AskerView';
 import { ExpertView } from './ExpertView';
 import { FollowUpBox } from './FollowUpBox';
 import { FollowUpCard } from './FollowUpCard';
+import { UnsentFollowUp } from './UnsentFollowUp';
 
 import type { ListState } from '@/types/loading';
 import type { FollowUp, Question } from '@duocmua/domain/experts';
@@ -66,6 +67,7 @@ export function Conversation({ question, followUps }: Props): ReactElement {
         empty={null}
         header={
           <>
+            {!takesPart && <UnsentFollowUp questionId={question.id} />}
             {awaitsReply && (
               <Note
                 tone="blue"

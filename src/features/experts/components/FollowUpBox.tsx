@@ -6,6 +6,7 @@ import { Column, Composer } from '@/components/ui';
 import { SendStatus, useDraftForm } from '@/features/forms';
 import { AddPhotoButton, PhotoStrip, useAttachedPhotos } from '@/features/photos';
 
+import { followUpDraft } from '../services/draftNames';
 import { followUpSchema, sendFollowUp } from '../services/sendFollowUp';
 
 import type { ReactElement } from 'react';
@@ -15,7 +16,7 @@ type Props = { questionId: string; onSent(): void };
 export function FollowUpBox({ questionId, onSent }: Props): ReactElement {
   const { t } = useTranslation();
   const draft = useDraftForm({
-    name: `followUp/${questionId}`,
+    name: followUpDraft(questionId),
     schema: followUpSchema,
     defaults: { text: '', photos: [] },
     send: (values, sending) => sendFollowUp(questionId, values, sending),

@@ -6,6 +6,7 @@ import { useLocal } from '@/api';
 import { Guidance, InviteCard, PagedList } from '@/components/ui';
 import { useAppNavigation } from '@/features/shell';
 
+import { useOnNotice } from '../hooks/useOnNotice';
 import { diagnosedPhotos } from '../services/diagnosedPhotos';
 
 import { QuestionRow } from './QuestionRow';
@@ -25,6 +26,11 @@ export function MyQuestionList({ state, title, children }: Props): ReactElement 
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const handedOff = useLocal(diagnosedPhotos);
+  useOnNotice(() => {
+    if (state.rows.some(question => question.openFrom !== null)) {
+      state.refresh();
+    }
+  });
   return (
     <PagedList
       state={state}

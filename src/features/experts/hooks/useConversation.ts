@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef } from 'react';
+import { useMemo } from 'react';
 
 import { useList, useRead } from '@/api';
 import { useItemNotices } from '@/features/notices';
@@ -6,6 +6,8 @@ import { useMember } from '@/features/session';
 import { useStableCallback } from '@/hooks/useStableCallback';
 
 import { followUpsOf, questionById } from '../services/sources';
+
+import { useOnNotice } from './useOnNotice';
 
 import type { ListState, ReadState } from '@/types/loading';
 import type { FollowUp, Question } from '@duocmua/domain/experts';
@@ -17,7 +19,7 @@ type Conversation = {
 };
 
 export function useConversation(questionId: string): Conversation {
-  const { id: uid, unreadNotices } = useMember();
+  const uid = useMember().id;
   const question = useRead(questionById, questionId);
   const followUps = useList(followUpsOf, questionId);
   const rows = useMemo(() => [...followUps.rows].reverse(), [followUps.rows]);
@@ -29,15 +31,7 @@ export function useConversation(questionId: string): Conversation {
   useItemNotices(questionId, {
     awaitsAnswer: uid === question.data?.askerId || uid === question.data?.expertId,
   });
-
-  // The account is already watched, so a new notice tells of an answer at no further cost.
-  const seen = useRef(unreadNotices);
-  useEffect(() => {
-    if (unreadNotices > seen.current) {
-      refresh();
-    }
-    seen.current = unreadNotices;
-  }, [unreadNotices, refresh]);
+  useOnNotice(refresh);
 
   return {
     question,

@@ -15,6 +15,7 @@ import { questionDraft } from './draftNames';
 
 import type { DraftPhoto, LocalValue } from '@/api';
 import type {
+  Diagnose,
   DiagnosisSummary,
   HandOff,
   HandOffDiagnosis,
@@ -49,24 +50,32 @@ export function isAttached({ photo }: DiagnosedPhoto, photos: DraftPhoto[]): boo
   return photos[0]?.id === photo.id;
 }
 
-/** Null when the result has been discarded, and the photo can still go as a plain one. */
 export async function handOffPhoto(
-  { diagnosisId, photo }: DiagnosedPhoto,
+  { diagnosisId, photo, summary }: DiagnosedPhoto,
   questionId: string,
-): Promise<HandOff | null> {
-  try {
-    return await callWrite<HandOffDiagnosis>(
+): Promise<HandOff> {
+  const base64 = photo.url ? null : await readPhoto(photo);
+  const options = { deadlineMs: UPLOAD_DEADLINE_MS };
+  const handOff = (): Promise<HandOff> =>
+    callWrite<HandOffDiagnosis>(
       'handOffDiagnosis',
-      { id: diagnosisId, questionId, base64: photo.url ? null : await readPhoto(photo) },
-      { deadlineMs: UPLOAD_DEADLINE_MS },
+      { id: diagnosisId, questionId, base64 },
+      options,
     );
-  } catch (error) {
+
+  return handOff().catch(async error => {
     if (toFailure(error).kind !== 'notFound') {
       throw error;
     }
-    if (photo.url) {
+    if (base64 === null) {
       throw new FailureError('invalid', fault('experts.fault.photoGone'));
     }
-    return null;
-  }
+    // A draft can outlast an unsaved result. The same input makes its record again.
+    await callWrite<Diagnose>(
+      'diagnose',
+      { photoId: photo.id, crop: summary.crop, base64 },
+      options,
+    );
+    return handOff();
+  });
 }

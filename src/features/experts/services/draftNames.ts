@@ -6,3 +6,7 @@ export function questionDraft(diagnosisId?: string): string {
 export function answerDraft(questionId: string): string {
   return `answer/${questionId}`;
 }
+
+export function followUpDraft(questionId: string): string {
+  return `followUp/${questionId}`;
+}

@@ -17,10 +17,10 @@ export async function sendFollowUp(
   { id, upload }: Sending,
 ): Promise<void> {
   const byline = bylineOf(currentMember());
+  // It refreshes after a refusal too, which means that the question closed or the claim lapsed.
   await createDoc(
     `followUps/${id}`,
     { text, photoUrls: await upload(photos) },
     { ...byline, questionId, createdAt: serverTime() },
-    // Also after a refusal, which means that the question has closed or the claim lapsed.
   ).finally(() => refreshSources(followUpsOf, questionById));
 }

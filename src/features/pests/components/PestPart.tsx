@@ -1,5 +1,5 @@
-import Eye from 'lucide-react-native/icons/eye';
 import Compare from 'lucide-react-native/icons/arrow-left-right';
+import Eye from 'lucide-react-native/icons/eye';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { useTranslation } from 'react-i18next';

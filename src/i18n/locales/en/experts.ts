@@ -2,7 +2,7 @@ import type { English } from '../../types';
 
 export const experts: English<'experts'> = {
   ask: 'Ask an expert',
-  invite: 'Send a question with photos, for free',
+  invite: 'With photos, and free',
   signInReason: 'Sign in to send a question and be told when an expert answers.',
   myQuestions: 'My questions',
   none: 'No questions yet',
@@ -84,6 +84,7 @@ export const experts: English<'experts'> = {
     write: 'Add a message…',
     from: '{{name}} wrote',
     show: 'See the message',
+    unsent: 'This message was not sent',
     earlier: 'Show earlier messages',
   },
   inbox: {

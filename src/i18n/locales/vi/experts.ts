@@ -1,6 +1,6 @@
 export const experts = {
   ask: 'Hỏi chuyên gia',
-  invite: 'Gửi câu hỏi kèm ảnh, không mất phí',
+  invite: 'Gửi kèm ảnh, không mất phí',
   signInReason: 'Đăng nhập để gửi câu hỏi và được báo khi chuyên gia trả lời.',
   myQuestions: 'Câu hỏi của tôi',
   none: 'Bạn chưa hỏi câu nào',
@@ -81,6 +81,7 @@ export const experts = {
     write: 'Nhắn thêm…',
     from: '{{name}} nhắn',
     show: 'Xem tin nhắn',
+    unsent: 'Tin nhắn này chưa được gửi',
     earlier: 'Xem tin nhắn cũ hơn',
   },
   inbox: {
