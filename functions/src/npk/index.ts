@@ -1,3 +1,7 @@
 import type { Feature } from '../core';
 
-export const npk: Feature = {};
+export const npk: Feature = {
+  holdings: [
+    { collection: 'mixes', links: [{ user: 'userId', exported: true, purge: 'delete' }] },
+  ],
+};

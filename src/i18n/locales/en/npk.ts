@@ -1,3 +1,72 @@
 import type { English } from '../../types';
 
-export const npk: English<'npk'> = {};
+export const npk: English<'npk'> = {
+  title: 'NPK calculator',
+  target: 'Grade to mix',
+  commonGrades: 'Common grades',
+  nutrient: { n: 'N', p: 'P₂O₅', k: 'K₂O' },
+  totalKg: 'Total mass',
+  fertilizers: 'Fertilizers you have',
+  builtIn: {
+    urea: 'Urea',
+    DAP: 'DAP',
+    MOP: 'MOP',
+    SA: 'SA',
+    superphosphate: 'Superphosphate',
+  },
+  addFertilizer: 'Add another fertilizer',
+  editFertilizer: 'Edit price and grade: {{name}}',
+  fertilizerName: 'Name',
+  nameExample: 'For example: Fused phosphate',
+  bagPrice: 'Price of a bag',
+  priceHint: 'May be left blank',
+  bagKg: 'A bag weighs',
+  shelfFull: 'You can keep {{max}} fertilizers. Delete one first.',
+  incomplete: 'Enter a grade and a mass, and choose fertilizers.',
+  result: 'Result',
+  amounts: 'What to weigh out',
+  bags_one: '{{count}} bag of {{kg}} kg',
+  bags_other: '{{count}} bags of {{kg}} kg',
+  filler: 'Filler',
+  fillerIs:
+    'Filler is dry sand or powdered soil. It feeds nothing: it makes up the weight and helps you spread evenly. Do not use lime or ash.',
+  cost: 'Fertilizer cost',
+  noCost:
+    'To see the cost, tap the pencil beside each fertilizer in the calculator and enter its price.',
+  reached: 'Grade reached',
+  onTarget: 'On target',
+  short: '{{points}} points short',
+  over: '{{points}} points over',
+  offTarget: 'Off target',
+  closest: 'This is the closest mix',
+  closestWhy:
+    'The chosen fertilizers cannot make this grade exactly. Choose more of them, or change the grade.',
+  dontBlend: 'Do not blend {{first}} with {{second}}',
+  spreadApart: 'Spread some separately',
+  trouble: {
+    turnsSticky:
+      'They turn wet and sticky. Weigh them out as below and spread them separately.',
+    losesNitrogen:
+      'The nitrogen escapes. Weigh them out as below and spread them separately.',
+    locksPhosphate:
+      'The phosphate gets locked up. Weigh them out as below and spread them separately.',
+    useAtOnce: 'Spread this mix right away: in storage it takes up water and cakes.',
+  },
+  save: 'Save mix',
+  saved: 'Mix saved',
+  myMixes: 'NPK mixes',
+  savedMix: 'Saved mix',
+  savedAt: 'Saved at {{time}}',
+  reopen: 'Open in the calculator',
+  deleteTitle: 'Delete this mix?',
+  noMixes: 'No saved mixes yet',
+  noMixesText: 'Work out a mix and tap Save to use it again next season.',
+  fault: {
+    noNutrient: 'Enter at least one nutrient above 0.',
+    overHundred: 'The three nutrients cannot add up to more than 100%.',
+    noFertilizer: 'Choose at least one fertilizer.',
+    nameTaken: 'You already have a fertilizer with this name.',
+    savedInputs: 'A saved mix must use from {{min}} to {{max}} fertilizers.',
+  },
+  signInReason: 'Sign in to save your mixes and use them again next season.',
+};

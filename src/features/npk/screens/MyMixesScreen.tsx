@@ -1,0 +1,38 @@
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import { useTranslation } from 'react-i18next';
+
+import { useList } from '@/api';
+import { Guidance, PagedList } from '@/components/ui';
+import { StackHeader } from '@/features/shell';
+
+import { MixRow } from '../components/MixRow';
+import { myMixes } from '../services/mixes';
+
+import type { ScreenProps } from '@/types/routes';
+import type { SavedMix } from '@duocmua/domain/npk';
+import type { ReactElement } from 'react';
+
+const renderRow = (saved: SavedMix): ReactElement => <MixRow saved={saved} />;
+
+export function MyMixesScreen({ navigation }: ScreenProps<'MyMixes'>): ReactElement {
+  const { t } = useTranslation();
+  const mixes = useList(myMixes, null);
+  const action = { label: t('npk.title'), onPress: () => navigation.popTo('Npk') };
+  return (
+    <>
+      <StackHeader title={t('npk.myMixes')} />
+      <PagedList
+        state={mixes}
+        renderRow={renderRow}
+        empty={
+          <Guidance
+            icon={FlaskConical}
+            title={t('npk.noMixes')}
+            text={t('npk.noMixesText')}
+            action={action}
+          />
+        }
+      />
+    </>
+  );
+}
