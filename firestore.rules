@@ -440,5 +440,109 @@ service cloud.firestore {
         && isText(incoming().text, incoming().photoUrls.size() > 0 ? 0 : 1, 2000)
         && isId(incoming().questionId) && takesPart(questionOf(incoming()));
     }
+
+    // ---- NPK ----
+
+    match /mixes/{id} {
+      function isPortion(portion) {
+        return portion.size() == 5 && isText(portion.name, 1, 40)
+          && isNumber(portion.n, 0, 100) && isNumber(portion.p, 0, 100)
+          && isNumber(portion.k, 0, 100) && isNumber(portion.kg, 0, 100000);
+      }
+
+      function isPortionList(inputs) {
+        let count = inputs.size();
+        return inputs is list && count <= 8 && isPortion(inputs[0])
+          && (count < 2 || isPortion(inputs[1])) && (count < 3 || isPortion(inputs[2]))
+          && (count < 4 || isPortion(inputs[3])) && (count < 5 || isPortion(inputs[4]))
+          && (count < 6 || isPortion(inputs[5])) && (count < 7 || isPortion(inputs[6]))
+          && (count < 8 || isPortion(inputs[7]));
+      }
+
+      function isNewMix(mix) {
+        return hasExactly(mix, ['userId', 'targetN', 'targetP', 'targetK', 'totalKg',
+            'inputs', 'fillerKg', 'createdAt'])
+          && isUser(mix.userId) && mix.createdAt == request.time
+          && isNumber(mix.targetN, 0, 60) && isNumber(mix.targetP, 0, 60)
+          && isNumber(mix.targetK, 0, 60)
+          && mix.targetN + mix.targetP + mix.targetK < 100.000001
+          && isNumber(mix.totalKg, 1, 100000) && isNumber(mix.fillerKg, 0, mix.totalKg)
+          && isPortionList(mix.inputs);
+      }
+
+      allow read: if isUser(resource.data.userId);
+      allow create: if mayWrite() && isNewMix(incoming());
+      allow delete: if mayWrite() && isUser(resource.data.userId);
+    }
+
+    // ---- Market and chat ----
+
+    match /listings/{id} {
+      function contentKeys() {
+        return [
+          'market', 'title', 'description', 'price', 'unit', 'quantity', 'province', 'photoUrls'
+        ];
+      }
+
+      function hasValidContent(listing) {
+        return listing.market in ['supplies', 'wholesale', 'produce', 'producers']
+          && isText(listing.title, 5, 120) && isText(listing.description, 0, 3000)
+          && (listing.price == null || isWhole(listing.price, 100, 10000000000))
+          && listing.unit in [
+            'kg', 'tonne', 'sack', 'litre', 'bottle', 'plant', 'fruit', 'piece', 'cong', 'hectare'
+          ]
+          && isNumber(listing.quantity, 0.01, 100000000)
+          && isProvince(listing.province) && isPhotoList(listing.photoUrls, 6);
+      }
+
+      function isNewListing(listing) {
+        return hasExactly(listing, contentKeys().concat([
+            'sellerId', 'sellerName', 'sellerAvatarUrl', 'status', 'hidden', 'hiddenReason',
+            'createdAt', 'renewedAt'
+          ]))
+          && isUser(listing.sellerId) && listing.sellerName == account().displayName
+          && listing.sellerAvatarUrl == account().avatarUrl
+          && listing.status == 'active' && listing.hidden == false && listing.hiddenReason == null
+          && listing.createdAt == request.time && listing.renewedAt == request.time;
+      }
+
+      allow get: if hasAccount()
+        && (!resource.data.hidden || isUser(resource.data.sellerId) || hasRole('editor'));
+      allow create: if mayWrite() && isId(id) && isNewListing(incoming())
+        && hasValidContent(incoming());
+      allow update: if mayWrite() && isUser(resource.data.sellerId)
+        && changesOnly(contentKeys().concat(['status'])) && hasValidContent(incoming())
+        && incoming().status in [resource.data.status, 'sold'];
+      allow delete: if mayWrite() && isUser(resource.data.sellerId);
+    }
+
+    match /threads/{threadId} {
+      // Until the first message, only the buyer knows of it.
+      function isPartyTo(thread) {
+        return hasAccount() && (request.auth.uid in thread.memberIds || isUser(thread.buyerId));
+      }
+
+      allow read: if isPartyTo(resource.data);
+      allow list: if hasAccount() && request.auth.uid in resource.data.unreadIds;
+
+      match /messages/{id} {
+        function parentThread() {
+          return get(pathTo('threads', threadId)).data;
+        }
+
+        function isNewMessage(message, thread) {
+          return hasExactly(message, ['listingId', 'fromId', 'toId', 'text', 'sentAt'])
+            && isPartyTo(thread) && isUser(message.fromId) && isId(message.toId)
+            && message.toId == (isUser(thread.buyerId) ? thread.sellerId : thread.buyerId)
+            && message.listingId == thread.listingId
+            && isText(message.text, 1, 1000) && message.sentAt == request.time
+            && !hasBlocked(message.toId, message.fromId)
+            && !hasBlocked(message.fromId, message.toId);
+        }
+
+        allow read: if isPartyTo(parentThread());
+        allow create: if mayWrite() && isId(id) && isNewMessage(incoming(), parentThread());
+      }
+    }
   }
 }
