@@ -6,15 +6,16 @@ import { Problem } from './lifetime';
 
 import type { Layout } from './layout';
 
-async function statusOf({ ports }: Layout, name: string): Promise<number> {
-  const response = await fetch(
-    `http://${LOOPBACK}:${ports.functions}/${PROJECT_ID}/${FUNCTIONS_REGION}/${name}`,
-    {
-      method: 'POST',
-      headers: { 'Content-Type': 'application/json' },
-      body: '{"data":null}',
-    },
-  );
+export function functionAddress({ ports }: Layout, name: string): string {
+  return `http://${LOOPBACK}:${ports.functions}/${PROJECT_ID}/${FUNCTIONS_REGION}/${name}`;
+}
+
+async function statusOf(layout: Layout, name: string): Promise<number> {
+  const response = await fetch(functionAddress(layout, name), {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json' },
+    body: '{"data":null}',
+  });
   await response.text();
   return response.status;
 }

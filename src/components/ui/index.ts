@@ -6,6 +6,7 @@ export { IconDisc } from './basics/IconDisc';
 export { Meta } from './basics/Meta';
 export { Note } from './basics/Note';
 export { Pill } from './basics/Pill';
+export { RefreshButton } from './basics/RefreshButton';
 export { Tappable } from './basics/Tappable';
 export { Text } from './basics/Text';
 export type { Action, Option } from './basics/types';

@@ -3,12 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useList } from '@/api';
-import { Guidance, PagedList, Tabs } from '@/components/ui';
+import { Guidance, PagedList, RefreshButton, Tabs } from '@/components/ui';
 import { useMember } from '@/features/session';
 import { StackHeader } from '@/features/shell';
 
 import { InboxRow } from '../components/InboxRow';
-import { RefreshButton } from '../components/RefreshButton';
 import { inbox, TRAYS } from '../services/inbox';
 
 import type { Tray } from '../services/inbox';

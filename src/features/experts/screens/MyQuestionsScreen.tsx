@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { useList } from '@/api';
+import { RefreshButton } from '@/components/ui';
 import { StackHeader } from '@/features/shell';
 
 import { MyQuestionList } from '../components/MyQuestionList';
-import { RefreshButton } from '../components/RefreshButton';
 import { myQuestions } from '../services/sources';
 
 import type { ReactElement } from 'react';

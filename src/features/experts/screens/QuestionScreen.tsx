@@ -1,12 +1,11 @@
 import { asOf } from '@duocmua/domain/experts';
 import { useTranslation } from 'react-i18next';
 
-import { Loaded } from '@/components/ui';
+import { Loaded, RefreshButton } from '@/components/ui';
 import { StackHeader } from '@/features/shell';
 import { useNow } from '@/hooks/useNow';
 
 import { Conversation } from '../components/Conversation';
-import { RefreshButton } from '../components/RefreshButton';
 import { useConversation } from '../hooks/useConversation';
 
 import type { ScreenProps } from '@/types/routes';
