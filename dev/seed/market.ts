@@ -1,3 +1,0 @@
-import type { Seeder } from './context';
-
-export const seedMarket: Seeder = async () => {};
