@@ -3,6 +3,7 @@ const FEATURES = [
   'session',
   'shell',
   'forms',
+  'outbox',
   'photos',
   'search',
   'moderation',

@@ -1,0 +1,4 @@
+export { useKeepSending } from './hooks/useKeepSending';
+export { dequeue, enqueue, isDue, sendAgain } from './services/queue';
+export type { Outbox, Queued } from './services/queue';
+export { sendDue } from './services/sendDue';
