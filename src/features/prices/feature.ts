@@ -1,11 +1,24 @@
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import Table from 'lucide-react-native/icons/table';
+import Tag from 'lucide-react-native/icons/tag';
+
+import { CorrectPriceScreen } from './screens/CorrectPriceScreen';
+import { LastPriceSheetScreen } from './screens/LastPriceSheetScreen';
+import { NewPriceScreen } from './screens/NewPriceScreen';
+import { PriceHistoryScreen } from './screens/PriceHistoryScreen';
 import { PricesScreen } from './screens/PricesScreen';
+import { PriceTableScreen } from './screens/PriceTableScreen';
 
 import type { AppFeature } from '@/types/routes';
+import type { Day } from '@duocmua/domain/dates';
 
 type PricesRoutes = {
   Prices: undefined;
   PriceHistory: { seriesId: string };
   PriceTable: undefined;
+  LastPriceSheet: undefined;
+  NewPrice: undefined;
+  CorrectPrice: { seriesId: string; recordedOn: Day };
 };
 
 declare module '@/types/routes' {
@@ -13,5 +26,39 @@ declare module '@/types/routes' {
 }
 
 export const prices: AppFeature<PricesRoutes> = {
-  screens: { Prices: { screen: () => PricesScreen, path: 'prices', tab: 'Prices' } },
+  screens: {
+    Prices: { screen: () => PricesScreen, path: 'prices' },
+    PriceHistory: {
+      screen: () => PriceHistoryScreen,
+      path: 'prices/:seriesId',
+      tab: 'Prices',
+    },
+    PriceTable: {
+      screen: () => PriceTableScreen,
+      path: 'editor/prices',
+      tab: 'Prices',
+      gate: { needs: 'editor', title: 'prices.table.title' },
+      menu: { section: 'editor', label: 'prices.table.title', icon: ClipboardPaste },
+    },
+    LastPriceSheet: {
+      screen: () => LastPriceSheetScreen,
+      path: 'editor/prices/last',
+      tab: 'Prices',
+      gate: { needs: 'editor', title: 'prices.sheet.title' },
+      menu: { section: 'editor', label: 'prices.sheet.open', icon: Table },
+    },
+    NewPrice: {
+      screen: () => NewPriceScreen,
+      path: 'editor/prices/new',
+      tab: 'Prices',
+      gate: { needs: 'editor', title: 'prices.form.title' },
+      menu: { section: 'editor', label: 'prices.form.title', icon: Tag },
+    },
+    CorrectPrice: {
+      screen: () => CorrectPriceScreen,
+      path: 'editor/prices/:seriesId/:recordedOn',
+      tab: 'Prices',
+      gate: { needs: 'editor', title: 'prices.form.correctTitle' },
+    },
+  },
 };

@@ -1,7 +1,7 @@
 import { boardId, searchRows } from '@duocmua/domain/prices';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRead } from '@/api';
@@ -25,6 +25,7 @@ import type { BoardChoice } from '../hooks/useBoardChoice';
 import type { Action } from '@/components/ui';
 import type { PriceRow } from '@duocmua/domain/prices';
 import type { ReactElement } from 'react';
+import type { FlatList } from 'react-native';
 
 type Props = { choice: BoardChoice; publish: Action | undefined };
 
@@ -34,7 +35,10 @@ export function Board({ choice, publish }: Props): ReactElement {
   const { t } = useTranslation();
   const categories = useCategoryOptions();
   const [text, setText] = useState('');
-  const board = useRead(boardSource, boardId(choice));
+  const id = boardId(choice);
+  const board = useRead(boardSource, id);
+  const list = useRef<FlatList<PriceRow>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [id]);
   const rows = useMemo(() => {
     const all = board.data ?? [];
     return text ? searchRows(all, text) : all;
@@ -68,6 +72,7 @@ export function Board({ choice, publish }: Props): ReactElement {
         onChange={choice.chooseCategory}
       />
       <PagedList
+        ref={list}
         divided
         state={wholeList(board, rows)}
         renderRow={renderRow}

@@ -1,10 +1,4 @@
-import {
-  formatQuote,
-  isStale,
-  itemName,
-  pricePerKg,
-  unitName,
-} from '@duocmua/domain/prices';
+import { formatQuote, isStale, pricePerKg } from '@duocmua/domain/prices';
 import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
 
@@ -12,9 +6,11 @@ import { Pill, Row, Tappable, Text } from '@/components/ui';
 import { useAppNavigation } from '@/features/shell';
 import { useFormat, useLanguage } from '@/i18n';
 
+import { useSeriesText } from '../hooks/useSeriesText';
 import { today } from '../services/today';
 
 import { Change } from './Change';
+import { PriceLine } from './PriceLine';
 import { rowStyles } from './rowStyles';
 
 import type { PriceRow } from '@duocmua/domain/prices';
@@ -36,21 +32,14 @@ export function BoardRow({ row, brief }: Props): ReactElement {
   const perKg = pricePerKg(row.price, row.unit);
   const range = row.low === null ? null : formatQuote(row, language);
   const aside = perKg === null ? range : `${format.money(perKg)}/kg`;
-  const unit = t('prices.per', { unit: unitName(row.unit, language) });
+  const { name, unit } = useSeriesText(row);
 
   return (
     <Tappable
       style={rowStyles.row}
       onPress={() => navigation.navigate('PriceHistory', { seriesId: row.id })}
     >
-      <Row top gap="md">
-        <Text variant="bodyMedium" fill>
-          {itemName(row.item, language)}
-        </Text>
-        <Text variant="title" color={stale ? 'inkFaint' : 'ink'}>
-          {format.money(row.price)}
-        </Text>
-      </Row>
+      <PriceLine label={name} price={row.price} muted={stale} />
       <Row>
         <Text variant="small" color="inkSoft" fill>
           {[unit, brief ? day : aside].filter(Boolean).join(' · ')}

@@ -11,3 +11,12 @@ export function wholeList<Row>(status: LoadStatus, rows: Row[]): ListState<Row> 
     loadMore: () => undefined,
   };
 }
+
+/** The status of rows that were worked out on the phone. */
+export const IN_HAND: LoadStatus = {
+  isLoading: false,
+  isRefreshing: false,
+  failure: null,
+  savedAt: null,
+  refresh: () => undefined,
+};
