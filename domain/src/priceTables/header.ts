@@ -14,7 +14,7 @@ export type Header = {
   faults: TableFault[];
 };
 
-const NOTE = /[ _]*(?:[([,]|₫|[ _](?=vnd|dong|d\b))/;
+const NOTE = /[([,₫]|[ _](?=vnd|dong|d\b)/;
 const IN_DONG = /^(?:₫|d|dong|vnd)?(?:\/(.+))?$/;
 
 /** A heading's name, and the note after it as in `Giá (đồng/kg)`. */
@@ -29,7 +29,9 @@ const columnOf = (heading: string): Column | undefined =>
 
 /** A title may hold a word such as `Ngày` or `Nguồn`, but not most of the headings. */
 export function isHeader(cells: string[]): boolean {
-  return new Set(cells.map(columnOf).filter(Boolean)).size > COLUMNS.length / 2;
+  return (
+    new Set(cells.filter(Boolean).map(columnOf).filter(Boolean)).size > COLUMNS.length / 2
+  );
 }
 
 export function readHeader(cells: string[], row: number): Header {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { fault } from '../faults';
+import { REGION_CODES } from '../places';
 import {
   isStale,
   parsePriceDay,
@@ -30,13 +31,15 @@ export function sheetSchema(today: () => Day): z.ZodType<SheetChanges, SheetForm
   });
 }
 
-/** The rows that were current when prices were last published. */
+/** The rows that were current when prices were last published, north to south. */
 export function lastSheet(rows: PriceRow[]): PriceRow[] {
   const lastDay = rows.reduce(
     (day, row) => (row.recordedOn > day ? row.recordedOn : day),
     '',
   );
-  return rows.filter(row => !isStale(row, lastDay));
+  return REGION_CODES.flatMap(region =>
+    rows.filter(row => row.regionCode === region && !isStale(row, lastDay)),
+  );
 }
 
 /** The same rows on another day. */

@@ -1,7 +1,7 @@
 import { fault } from '../faults';
 import { isSamePoint, itemResolver, recordId, seriesIdOf } from '../prices';
 
-import { readRow } from './readRow';
+import { rowReader } from './rowReader';
 import { splitTable } from './splitTable';
 
 import type { Day } from '../dates';
@@ -17,9 +17,10 @@ export function readPriceTable(
   published: ItemRef[] = [],
 ): TableReading {
   const { rows, faults } = splitTable(text);
+  const readRow = rowReader(today);
   const typed: Numbered[] = [];
   for (const line of rows) {
-    const result = readRow(line, today);
+    const result = readRow(line);
     if (Array.isArray(result)) {
       faults.push(...result);
     } else {

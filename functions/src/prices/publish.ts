@@ -51,6 +51,18 @@ export async function reviewRecords(
   return { changes: changes.flatMap(({ written }) => written).length, concerns };
 }
 
+async function commitInParts({ db }: Store, changes: SeriesChange[]): Promise<void> {
+  // In this order few commits share a board, so they can run side by side.
+  const waiting = changes.toSorted((a, b) => (a.history.id < b.history.id ? -1 : 1));
+  const commits = Array.from(
+    { length: Math.ceil(waiting.length / SERIES_PER_COMMIT) },
+    () => commitChanges(db, waiting.splice(0, SERIES_PER_COMMIT)),
+  );
+  // A retry must not race with commits of the try before it.
+  await Promise.allSettled(commits);
+  await Promise.all(commits);
+}
+
 /** Each series lands whole or not at all, so running it again finishes an interrupted run. */
 export function publishRecords(
   store: Store,
@@ -60,8 +72,8 @@ export function publishRecords(
   return untilCommitted(async () => {
     const { changes, concerns } = await plan(store, records);
     const unconfirmed = concerns.filter(({ id }) => !isConfirmed.has(id));
-    while (unconfirmed.length === 0 && changes.length > 0) {
-      await commitChanges(store.db, changes.splice(0, SERIES_PER_COMMIT));
+    if (unconfirmed.length === 0) {
+      await commitInParts(store, changes);
     }
     return { unconfirmed };
   });

@@ -8,7 +8,7 @@ import {
   recordId,
   seriesOf,
 } from '@duocmua/domain/prices';
-import { FieldPath, FieldValue, GrpcStatus } from 'firebase-admin/firestore';
+import { FieldValue, GrpcStatus } from 'firebase-admin/firestore';
 
 import { refusal } from '../core';
 
@@ -77,11 +77,12 @@ export async function commitChanges(
       batch.delete(records.doc(recordId(seriesId, change.deleted)));
     }
     const rows = (boards[boardId(change.series)] ??= {});
-    rows[seriesId] = writeHistory(batch, change) ?? FieldValue.delete();
+    rows[`rows.${seriesId}`] = writeHistory(batch, change) ?? FieldValue.delete();
   }
   for (const [id, rows] of Object.entries(boards)) {
-    const mergeFields = Object.keys(rows).map(key => new FieldPath('rows', key));
-    batch.set(db.collection('priceBoards').doc(id), { rows }, { mergeFields });
+    const board = db.collection('priceBoards').doc(id);
+    // One `set` with `mergeFields` would do, but the SDK takes quadratic time over them.
+    batch.set(board, {}, { merge: true }).update(board, rows);
   }
   await batch.commit();
 }
