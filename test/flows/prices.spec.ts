@@ -155,3 +155,38 @@ test('an editor adds, corrects and deletes a record, and the change follows', as
   await button(page, t('common.back')).click();
   await expect(button(page, `${first.item} 4,000`)).toContainText('—');
 });
+
+test('the last sheet asks about a jump, and keeps its edits through a restart', async ({
+  openApp,
+  makeMember,
+}) => {
+  const { page, t, restart } = await openApp({
+    as: await makeMember(EDITOR),
+    path: '/editor/prices/last',
+  });
+  const urea = page.getByRole('textbox', { name: 'Urê Ninh Bình' });
+  await expect(urea).toHaveValue('560.000 – 620.000');
+  await urea.fill('900k');
+  await button(page, t('prices.preview.title')).click();
+  await expect(
+    page.getByRole('checkbox', {
+      name: t('prices.preview.confirm.jump', { count: 1, percent: 30 }),
+    }),
+  ).toBeVisible();
+  await expect(page.getByText(/thành 900\.000/)).toBeVisible();
+  await button(page, t('common.back')).click();
+  await expect(urea).toHaveValue('900k');
+
+  await button(page, t('common.back')).click();
+  await expect(page).toHaveURL(/\/prices$/);
+  await restart();
+  await button(page, t('prices.table.title')).click();
+  await button(page, t('prices.sheet.open')).click();
+  await expect(urea).toHaveValue('900k');
+  await button(page, t('forms.discard')).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: t('forms.discard') })
+    .click();
+  await expect(urea).toHaveValue('560.000 – 620.000');
+});

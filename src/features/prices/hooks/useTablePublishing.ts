@@ -1,6 +1,6 @@
 import { fault } from '@duocmua/domain/faults';
 import { usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { FailureError, useAction } from '@/api';
@@ -70,6 +70,17 @@ export function useTablePublishing<Input extends FieldValues, Output>({
         throw new FailureError('invalid', fault('forms.checkFields'));
       },
     )(),
+  );
+
+  const { subscribe } = draft.form;
+  const { clearFailure } = previewing;
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ name }) => name && clearFailure(),
+      }),
+    [subscribe, clearFailure],
   );
 
   function edit(): void {

@@ -6,7 +6,15 @@ import Tag from 'lucide-react-native/icons/tag';
 import { useTranslation } from 'react-i18next';
 
 import { useRead } from '@/api';
-import { Button, Column, InputField, MenuRow, RowGroup } from '@/components/ui';
+import {
+  Button,
+  Column,
+  InputField,
+  MenuRow,
+  RowGroup,
+  showToast,
+  useConfirm,
+} from '@/components/ui';
 import { useDevice } from '@/device';
 import { FormPage } from '@/features/forms';
 import { useToastAction } from '@/features/shell';
@@ -23,6 +31,7 @@ export function PriceTableScreen({
   navigation,
 }: ScreenProps<'PriceTable'>): ReactElement {
   const { t } = useTranslation();
+  const confirm = useConfirm();
   const { clipboard } = useDevice();
   const published = useRead(everyRowSource, null).data;
   const [draft, publishing] = useTablePublishing({
@@ -32,10 +41,19 @@ export function PriceTableScreen({
     read: ({ text }) => readPriceTable(text, today(), published),
   });
   const { control, getValues, setValue } = draft.form;
-  // It goes under what is there, so that one table can be built from several sheets.
   const paste = useToastAction(async () => {
-    const parts = [getValues('text').trimEnd(), await clipboard.paste()];
-    setValue('text', parts.filter(Boolean).join('\n'), { shouldValidate: true });
+    const copied = await clipboard.paste();
+    if (!copied.trim()) {
+      showToast(t('prices.table.nothingCopied'), 'error');
+    } else if (
+      !getValues('text').trim() ||
+      (await confirm({
+        title: t('prices.table.replaceTitle'),
+        confirmLabel: t('prices.table.replace'),
+      }))
+    ) {
+      setValue('text', copied, { shouldValidate: true });
+    }
   });
 
   return (

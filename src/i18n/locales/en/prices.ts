@@ -75,6 +75,9 @@ export const prices: English<'prices'> = {
     example:
       'Category; Item; Unit; Region; Price; Date; Source\nFertilizer; Urea; kg; Mekong; 10,500; {{day}}; Ô Môn dealer',
     paste: 'Paste what you copied',
+    nothingCopied: 'There is nothing to paste. Copy the table first.',
+    replaceTitle: 'Replace this table with what you copied?',
+    replace: 'Replace',
   },
   sheet: {
     title: 'The last sheet',

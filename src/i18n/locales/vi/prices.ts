@@ -72,6 +72,9 @@ export const prices = {
     example:
       'Loại; Mặt hàng; Đơn vị; Vùng; Giá; Ngày; Nguồn\nPhân bón; Urê; kg; Miền Tây; 10.500; {{day}}; Đại lý Ô Môn',
     paste: 'Dán phần vừa chép',
+    nothingCopied: 'Chưa có gì để dán. Hãy chép bảng giá trước.',
+    replaceTitle: 'Thay bảng đang có bằng phần vừa chép?',
+    replace: 'Thay bảng',
   },
   sheet: {
     title: 'Bảng giá gần nhất',
