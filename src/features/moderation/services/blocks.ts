@@ -12,8 +12,8 @@ import {
   refreshSources,
   removeDoc,
   serverTime,
-  setViewer,
 } from '@/api';
+import { patchAccount } from '@/features/session';
 
 import type { Block, Person } from '@duocmua/domain/moderation';
 
@@ -33,12 +33,10 @@ export const myBlocks = defineSource({
 
 /** The server copies a block into the account record a moment later, and screens needn't wait. */
 function showAtOnce(userId: string, blockedId: string, isBlocked: boolean): void {
-  const { account } = currentViewer();
-  if (account?.id === userId) {
-    const others = (account.blockedIds ?? []).filter(id => id !== blockedId);
-    const blockedIds = isBlocked ? [...others, blockedId] : others;
-    setViewer({ uid: userId, account: { ...account, blockedIds } });
-  }
+  const others = (currentViewer().account?.blockedIds ?? []).filter(
+    id => id !== blockedId,
+  );
+  patchAccount(userId, { blockedIds: isBlocked ? [...others, blockedId] : others });
 }
 
 export async function block(

@@ -11,16 +11,16 @@ import { askToNotify, mayNotify } from '../services/permission';
 import type { Action } from '@/components/ui';
 
 /** The way to turn notifications on; null once they are. */
-export function usePermissionOffer(): Action | null {
+export function usePermissionOffer(): { action: Action; wasRefused: boolean } | null {
   const { t } = useTranslation();
   const { notifier, openSettings } = useDevice();
   const isGranted = useLocal(mayNotify);
+  const wasRefused = isGranted === false;
   const [isInSettings, setIsInSettings] = useState(false);
 
   const { run } = useToastAction(async () => {
-    const hadRefused = isGranted === false;
     // After a refusal the system stops asking, and only its settings can change that.
-    if (!(await askToNotify(notifier)) && hadRefused) {
+    if (!(await askToNotify(notifier)) && wasRefused) {
       setIsInSettings(true);
       showToast(t('notices.permission.inSettings'), 'error');
       openSettings?.();
@@ -36,7 +36,6 @@ export function usePermissionOffer(): Action | null {
     }
   }, [isInSettings, notifier]);
 
-  return isGranted || isGranted === undefined
-    ? null
-    : { label: t('notices.permission.turnOn'), onPress: () => run() };
+  const action = { label: t('notices.permission.turnOn'), onPress: () => run() };
+  return isGranted === null || wasRefused ? { action, wasRefused } : null;
 }

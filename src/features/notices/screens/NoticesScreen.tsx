@@ -37,16 +37,19 @@ export function NoticesScreen({ navigation }: ScreenProps<'Notices'>): ReactElem
     [navigation, open],
   );
 
-  const header = (offer || canReadAll) && (
+  const note = offer && (
+    <Note
+      tone="blue"
+      icon={BellRing}
+      text={t('notices.permission.why')}
+      action={offer.action}
+    />
+  );
+  // Someone who said no still finds the offer, but below their notices.
+  const [noteAbove, noteBelow] = offer?.wasRefused ? [null, note] : [note, null];
+  const header = (noteAbove || canReadAll) && (
     <>
-      {offer && (
-        <Note
-          tone="blue"
-          icon={BellRing}
-          text={t('notices.permission.why')}
-          action={offer}
-        />
-      )}
+      {noteAbove}
       {canReadAll && (
         <Button
           small
@@ -67,6 +70,7 @@ export function NoticesScreen({ navigation }: ScreenProps<'Notices'>): ReactElem
         divided
         state={list}
         header={header}
+        footer={noteBelow}
         renderRow={renderRow}
         sectionOf={notice => format.day(dayOf(notice.createdAt))}
         empty={

@@ -101,7 +101,7 @@ export const moderation = {
     title: 'Thành viên',
     joined: 'Tham gia',
     paused: 'Tạm dừng đến {{until}}',
-    noHistory: 'Các lần xử lý người này sẽ ghi ở đây.',
+    noHistory: 'Mỗi lần xử lý sẽ ghi ở đây.',
   },
   change: {
     expertGranted: {
