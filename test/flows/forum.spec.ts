@@ -151,6 +151,10 @@ test('in a long conversation a new reply and its count show at once', async ({
   await sendReply(phone, 'Tôi xin góp ý.');
   await expect(page.getByTestId('queued-reply')).toBeInViewport();
   await expect(replyHeading(phone, 23)).toBeVisible();
+  await button(phone, 'common.back').click();
+  await page.getByTestId('topic-row').getByText(title).click();
+  await expect(page.getByTestId('queued-reply')).toBeInViewport();
+  await expect(replyHeading(phone, 23)).toBeVisible();
   await phone.goOnline();
   const own = page.getByTestId('reply').filter({ hasText: 'Tôi xin góp ý.' });
   await expect(own).toBeVisible();

@@ -1,4 +1,5 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FixedPage, Guidance, PagedList, SectionTitle } from '@/components/ui';
@@ -36,6 +37,14 @@ export function Conversation({ topic, replies, ...status }: Props): ReactElement
   const [list, showLastRow] = useShowLastRow<Row>();
   const { listed, rows } = replies;
   const isOpen = topic.status === 'visible';
+  const hasUnsent =
+    !listed.isLoading && replies.own.some(({ stage }) => stage !== 'sent');
+
+  useEffect(() => {
+    if (hasUnsent) {
+      showLastRow();
+    }
+  }, [hasUnsent, showLastRow]);
 
   const header = (
     <>

@@ -13,14 +13,16 @@ import { handOver } from '../services/topics';
 import { LikeButton } from './LikeButton';
 import { PostAction } from './PostAction';
 
-import type { TopicRow } from '@duocmua/domain/forum';
+import type { ListedTopic } from '../services/topics';
 import type { ReactElement } from 'react';
 
-export function TopicCard({ topic }: { topic: TopicRow }): ReactElement {
+export function TopicCard({ topic }: { topic: ListedTopic }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useAppNavigation();
-  const { replyCount: count, photoUrls } = topic;
+  const { photoUrls } = topic;
+  const count = topic.seenReplies ?? topic.replyCount;
+  const isOpen = topic.status === 'visible';
 
   function open(): void {
     handOver(topic);
@@ -29,14 +31,14 @@ export function TopicCard({ topic }: { topic: TopicRow }): ReactElement {
 
   const footer = (
     <Row gap="md" wrap>
-      {topic.status === 'visible' ? (
+      {isOpen ? (
         <LikeButton post={topic} />
       ) : (
         <Pill tone="amber" icon={EyeOff} label={t('forum.hidden')} />
       )}
       <PostAction
         icon={MessageCircle}
-        label={count > 0 ? t('forum.replies', { count }) : t('forum.reply')}
+        label={isOpen && count === 0 ? t('forum.reply') : t('forum.replies', { count })}
         onPress={open}
       />
     </Row>

@@ -39,7 +39,8 @@ export function useReplies(topicId: string): Replies {
 
   const rows = useMemo(() => {
     const byId = new Map([...unblocked, ...hidden.rows].map(reply => [reply.id, reply]));
-    return [...[...byId.values()].sort((a, b) => a.createdAt - b.createdAt), ...own];
+    const landed = [...byId.values()].sort((a, b) => a.createdAt - b.createdAt);
+    return [...landed, ...own.filter(({ id }) => !byId.has(id))];
   }, [unblocked, hidden.rows, own]);
 
   useLikeMarks(listed.rows, listed.savedAt);

@@ -1,9 +1,9 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 
-import { refreshSources } from '@/api';
+import { refreshSources, useLocal } from '@/api';
 
 import { countReplies, isCounted } from '../services/thread';
-import { patchTopicRows, topicSource } from '../services/topics';
+import { openedRow, patchTopicRows, topicSource } from '../services/topics';
 
 import type { Replies } from './useReplies';
 import type { Topic, TopicRow } from '@duocmua/domain/forum';
@@ -24,13 +24,19 @@ export function useReplyCount(topic: Topic | TopicRow, { listed, own }: Replies)
     return () => clearTimeout(timer);
   }, [isOutrun, lastActivityAt]);
 
+  // A changed list is read again on return, so one that already agrees is left alone.
+  const opened = useLocal(openedRow);
+  const agrees =
+    opened?.id === id &&
+    opened.likeCount === likeCount &&
+    (opened.seenReplies ?? opened.replyCount) === replyCount;
+  const hasDiffered = useRef(false);
   useEffect(() => {
-    patchTopicRows(id, row =>
-      row.replyCount === replyCount && row.likeCount === likeCount
-        ? row
-        : { ...row, likeCount, replyCount },
-    );
-  }, [id, likeCount, replyCount]);
+    hasDiffered.current ||= !agrees;
+    if (hasDiffered.current) {
+      patchTopicRows(id, row => ({ ...row, likeCount, seenReplies: replyCount }));
+    }
+  }, [agrees, id, likeCount, replyCount]);
 
   return replyCount;
 }

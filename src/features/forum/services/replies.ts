@@ -11,8 +11,8 @@ import {
 
 import { newPost } from './newPost';
 import { dropQueued } from './replyQueue';
-import { isCounted } from './thread';
-import { topicSource } from './topics';
+import { withoutReply } from './thread';
+import { patchTopicRows, topicSource } from './topics';
 
 import type { Reply } from '@duocmua/domain/forum';
 
@@ -68,10 +68,7 @@ export async function deleteReply(reply: Reply): Promise<void> {
   await Promise.all([
     patchRow(replyList, reply.id, () => null),
     patchRow(ownHiddenReplies, reply.id, () => null),
-    patchValue(topicSource, reply.topicId, topic =>
-      topic && isCounted(reply, topic)
-        ? { ...topic, replyCount: topic.replyCount - 1 }
-        : topic,
-    ),
+    patchValue(topicSource, reply.topicId, topic => topic && withoutReply(topic, reply)),
+    patchTopicRows(reply.topicId, row => withoutReply(row, reply)),
   ]);
 }

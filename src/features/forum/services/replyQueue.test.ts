@@ -81,6 +81,13 @@ test('a reply under way when the account changes waits for its own author', asyn
   ]);
 });
 
+test('new words under the id of a reply that landed go as a reply of their own', async () => {
+  await queue('a');
+  createDoc.mockRejectedValueOnce(new FailureError('conflict', 'forms.alreadySent'));
+  await sendQueued(uid);
+  expect([new Set(written()).size, await stages()]).toEqual([2, ['sent']]);
+});
+
 test('a silent link is tried again after ever longer waits, until stopped', async () => {
   jest.useFakeTimers();
   createDoc.mockRejectedValue(new FailureError('unreachable'));

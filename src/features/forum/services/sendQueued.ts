@@ -1,4 +1,5 @@
 import { DAY_MS } from '@duocmua/domain/dates';
+import { fault } from '@duocmua/domain/faults';
 
 import {
   changeLocal,
@@ -6,6 +7,7 @@ import {
   FailureError,
   isLinkFailure,
   loadLocal,
+  newId,
   refreshSources,
   toFailure,
   uploadPhotos,
@@ -45,6 +47,11 @@ async function send(reply: QueuedReply, uid: string): Promise<Failure | null> {
   if (failure && (hasLeft || isLinkFailure(failure))) {
     await mark({ stage: 'waiting' });
     return failure;
+  }
+  if (failure?.fault === fault('forms.alreadySent')) {
+    // A crash left its draft behind, and the user has made another reply of it.
+    await mark({ id: newId(), stage: 'waiting' });
+    return null;
   }
   await mark({ stage: failure ? 'failed' : 'sent', failure });
   if (failure) {

@@ -8,6 +8,13 @@ export function isCounted(reply: Reply, { lastActivityAt }: Tally): boolean {
   return reply.status === 'visible' && Math.floor(reply.createdAt) <= lastActivityAt;
 }
 
+export function withoutReply<Counted extends Tally>(
+  topic: Counted,
+  reply: Reply,
+): Counted {
+  return isCounted(reply, topic) ? { ...topic, replyCount: topic.replyCount - 1 } : topic;
+}
+
 /** The server counts a moment after a reply lands, so those that it hasn't seen are added. */
 export function countReplies(topic: Tally, listed: Reply[], own: QueuedReply[]): number {
   const uncounted = listed.filter(reply => !isCounted(reply, topic)).length;

@@ -21,6 +21,9 @@ import { newPost } from './newPost';
 import type { LocalValue } from '@/api';
 import type { ListTopics, Topic, TopicRow } from '@duocmua/domain/forum';
 
+/** `seenReplies` is what the topic's own screen counted, queued replies included. */
+export type ListedTopic = TopicRow & { seenReplies?: number };
+
 export const topicList = defineSource({
   name: 'topics',
   scope: 'personal',
@@ -39,7 +42,7 @@ export const topicSource = defineSource({
 });
 
 /** The row last tapped, which stands in for its topic until the whole body comes. */
-export const openedRow: LocalValue<TopicRow | null> = {
+export const openedRow: LocalValue<ListedTopic | null> = {
   name: 'openedTopic',
   scope: 'personal',
   initial: null,
@@ -48,13 +51,16 @@ export const openedRow: LocalValue<TopicRow | null> = {
 export function handOver(row: TopicRow): void {
   Promise.allSettled([
     changeLocal(openedRow, () => row),
-    patchValue(topicSource, row.id, saved => saved && { ...row, body: saved.body }),
+    patchValue(topicSource, row.id, saved => ({
+      ...row,
+      body: saved?.body ?? row.excerpt,
+    })),
   ]);
 }
 
 export async function patchTopicRows(
   id: string,
-  change: (row: TopicRow) => TopicRow | null,
+  change: (row: ListedTopic) => ListedTopic | null,
 ): Promise<void> {
   await Promise.all([patchRow(topicList, id, change), patchRow(topicSearch, id, change)]);
 }

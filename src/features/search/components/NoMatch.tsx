@@ -1,3 +1,4 @@
+import { SEARCH_LIMITS, searchTextField } from '@duocmua/domain/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 
@@ -14,6 +15,10 @@ type Props = {
 
 export function NoMatch({ text, widen }: Props): ReactElement {
   const { t } = useTranslation();
+  if (!searchTextField.safeParse(text).success) {
+    const title = t('search.tooLong', { max: SEARCH_LIMITS.queryWords });
+    return <Guidance compact tone="amber" icon={SearchX} title={title} />;
+  }
   return (
     <Guidance
       compact

@@ -1,6 +1,6 @@
 import { searchTextField } from '@duocmua/domain/search';
 
-import { call, defineSource, FailureError } from '@/api';
+import { call, defineSource } from '@/api';
 
 import type { Page } from '@/api';
 import type { Searchable, SearchFilters, SearchPosts } from '@duocmua/domain/search';
@@ -18,9 +18,9 @@ export function defineSearch<Post extends { id: string }, Row>({
     scope: 'personal',
     keep: KEPT_SEARCHES,
     async fetch({ text, filters }: Args, cursor) {
-      const { error } = searchTextField.safeParse(text);
-      if (error) {
-        throw new FailureError('invalid', error.issues[0].message);
+      // `NoMatch` says why, since trying again wouldn't help.
+      if (!searchTextField.safeParse(text).success) {
+        return { rows: [], next: null };
       }
       return call<SearchPosts<Row>>('searchPosts', { collection, text, filters, cursor });
     },
