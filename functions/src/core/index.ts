@@ -1,5 +1,6 @@
 export { accountRef, readAccount } from './access';
 export { callable } from './callable';
+export { cursorField, latestPage } from './cursors';
 export {
   deleteAll,
   fromSnapshot,

@@ -1,9 +1,8 @@
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 
 import { useList } from '@/api';
-import { Guidance, IconButton, PagedList } from '@/components/ui';
+import { Guidance, PagedList, RefreshButton } from '@/components/ui';
 import { StackHeader } from '@/features/shell';
 
 import { ReportedCard } from '../components/ReportedCard';
@@ -21,14 +20,7 @@ export function ReportQueueScreen(): ReactElement {
     <>
       <StackHeader
         title={t('moderation.queue.title')}
-        actions={
-          <IconButton
-            icon={RefreshCw}
-            label={t('common.refresh')}
-            busy={queue.isRefreshing}
-            onPress={queue.refresh}
-          />
-        }
+        actions={<RefreshButton state={queue} />}
       />
       <PagedList
         state={queue}
