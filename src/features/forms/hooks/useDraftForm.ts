@@ -22,6 +22,8 @@ type Options<Input, Output, Result> = {
   defaults: DefaultValues<NoInfer<Input>>;
   send(values: Output, sending: Sending): Promise<Result>;
   onSent(result: Result): void;
+  /** For a chat box, where the next message follows at once. */
+  keepsKeyboard?: boolean;
 };
 
 export type DraftStatus = {
@@ -46,6 +48,7 @@ export function useDraftForm<Input extends FieldValues, Output, Result>({
   defaults,
   send,
   onSent,
+  keepsKeyboard,
 }: Options<Input, Output, Result>): DraftForm<Input, Output> {
   const form = useForm<Input, unknown, Output>({
     resolver: zodResolver(schema),
@@ -66,7 +69,9 @@ export function useDraftForm<Input extends FieldValues, Output, Result>({
     let isRefused = false;
     await handleSubmit(
       async values => {
-        Keyboard.dismiss();
+        if (!keepsKeyboard) {
+          Keyboard.dismiss();
+        }
         await keeper.save({ values: getValues() });
         const result = await sendDraft(
           keeper,
