@@ -45,7 +45,7 @@ test('acceptance 6: 0-0-70 from MOP shows the closest mix and the shortfall', as
 
   await expect(page.getByText(t('npk.closest'))).toBeVisible();
   await expect(page.getByTestId('amounts')).toContainText(
-    /MOP \(0-0-60\)100\skgFiller0\skg/,
+    /MOP \(0-0-60\).*100\skgFiller0\skg/,
   );
   await expect(page.getByTestId('reached-k')).toContainText('10 points short');
   await expect(

@@ -32,7 +32,7 @@ export const NPK_LIMITS = {
   bagPrice: { min: 1000, max: 1_000_000_000 },
   fertilizers: 30,
   // Rules check each one by itself, and may evaluate only so much.
-  savedInputs: { min: 1, max: 8 },
+  savedInputs: { min: 1, max: 6 },
 } as const;
 
 export function gradeOf(percent: (nutrient: Nutrient) => number): Grade {
@@ -43,7 +43,11 @@ export function sum(values: number[]): number {
   return values.reduce((total, value) => total + value, 0);
 }
 
-export function usedIn({ inputs }: Pick<Mix, 'inputs'>): Portion[] {
+export function usedIn<Part extends { kg: number }>({
+  inputs,
+}: {
+  inputs: Part[];
+}): Part[] {
   return inputs.filter(({ kg }) => kg > 0);
 }
 

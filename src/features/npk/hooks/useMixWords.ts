@@ -24,7 +24,7 @@ export function useMixWords(): MixWords {
     kg: (kg, { totalKg }) => `${format.number(kg, kgDecimals(totalKg))}\u00a0kg`,
     title: mix => `NPK ${words.grade(mix.target)} · ${words.kg(mix.totalKg, mix)}`,
     recipe: mix =>
-      usedIn(mix)
+      usedIn({ inputs: [...mix.inputs, { name: t('npk.filler'), kg: mix.fillerKg }] })
         .map(({ name, kg }) => `${words.name(name)}\u00a0${words.kg(kg, mix)}`)
         .join(' · '),
   };
