@@ -452,11 +452,10 @@ service cloud.firestore {
 
       function isPortionList(inputs) {
         let count = inputs.size();
-        return inputs is list && count <= 8 && isPortion(inputs[0])
+        return inputs is list && count <= 6 && isPortion(inputs[0])
           && (count < 2 || isPortion(inputs[1])) && (count < 3 || isPortion(inputs[2]))
           && (count < 4 || isPortion(inputs[3])) && (count < 5 || isPortion(inputs[4]))
-          && (count < 6 || isPortion(inputs[5])) && (count < 7 || isPortion(inputs[6]))
-          && (count < 8 || isPortion(inputs[7]));
+          && (count < 6 || isPortion(inputs[5]));
       }
 
       function isNewMix(mix) {
