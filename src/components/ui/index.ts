@@ -80,6 +80,8 @@ export type { TimelineEntry } from './progress/Timeline';
 export { Failed } from './states/Failed';
 export { Guidance } from './states/Guidance';
 export { Loaded } from './states/Loaded';
+export { NextPage } from './states/NextPage';
+export { NoRows } from './states/NoRows';
 export { PagedList } from './states/PagedList';
 export { SavedCopyBanner } from './states/SavedCopyBanner';
 export { Skeleton } from './states/Skeleton';
