@@ -61,6 +61,21 @@ test('the tab starts in the member’s region and remembers another', async ({
   await expect(region).toHaveValue('mekong');
 });
 
+test('a guest’s tab starts in the region that Home showed', async ({ openApp }) => {
+  const { page, t } = await openApp({
+    as: null,
+    permissions: ['geolocation'],
+    geolocation: { latitude: 12.67, longitude: 108.04 },
+  });
+  await expect(
+    page.getByRole('heading', { name: 'Tây Nguyên', exact: true }),
+  ).toBeVisible();
+  await page.getByRole('tab', { name: t('shell.tabs.Prices') }).click();
+  await expect(page.getByRole('combobox', { name: t('common.region') })).toHaveValue(
+    'highlands',
+  );
+});
+
 test('an editor pastes 200 rows that a guest then sees', async ({
   openApp,
   makeMember,

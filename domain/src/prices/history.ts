@@ -27,7 +27,7 @@ export function isSamePoint(one: PricePoint, other: PricePoint): boolean {
 }
 
 /** The first of the 90 days that end on `lastDay`. */
-export function windowStart(lastDay: Day): Day {
+function windowStart(lastDay: Day): Day {
   return shiftDay(lastDay, 1 - PRICE_LIMITS.historyDays);
 }
 

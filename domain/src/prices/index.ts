@@ -29,9 +29,8 @@ export {
   latestRow,
   pointOf,
   seriesOf,
-  windowStart,
 } from './history';
-export { boardId, isSeriesId, itemId, recordId, seriesIdOf } from './ids';
+export { boardId, isSeriesId, recordId, seriesIdOf } from './ids';
 export type { BoardRef } from './ids';
 export { itemResolver } from './itemResolver';
 export { CATALOGUE, itemName } from './items';

@@ -4,6 +4,7 @@ import { shiftDay } from '../dates';
 import { readFault } from '../faults';
 import { foldText } from '../text';
 
+import { itemId } from './ids';
 import {
   biggestMovers,
   CATALOGUE,
@@ -15,7 +16,6 @@ import {
   historyRows,
   isSeriesId,
   isStale,
-  itemId,
   itemResolver,
   keptPoints,
   latestRow,

@@ -31,9 +31,13 @@ export function MoversCard({ region, movers, quiet }: Props): ReactElement {
   const openTab = useOpenTab();
   const choice = useBoardChoice();
 
+  // Until a guest's place is known, `region` is only a default.
+  const isShown = movers.data !== undefined;
   useEffect(() => {
-    changeLocal(homeRegion, () => region);
-  }, [region]);
+    if (isShown) {
+      changeLocal(homeRegion, () => region);
+    }
+  }, [region, isShown]);
 
   function seeAll(): void {
     choice?.chooseRegion(region);

@@ -12,7 +12,11 @@ import type { OptionSheet } from '@/components/ui';
 import type { Day } from '@duocmua/domain/dates';
 import type { ComponentProps } from 'react';
 
-type RecordMenu = { openFor(day: Day): void; sheet: ComponentProps<typeof OptionSheet> };
+type RecordMenu = {
+  openFor(day: Day): void;
+  deleting: Day | null;
+  sheet: ComponentProps<typeof OptionSheet>;
+};
 
 /** An editor's menu for the records of one history. */
 export function useRecordMenu(seriesId: string): RecordMenu {
@@ -26,6 +30,7 @@ export function useRecordMenu(seriesId: string): RecordMenu {
   );
   return {
     openFor: useCallback(chosen => setMenu({ recordedOn: chosen, open: true }), []),
+    deleting: deletion.isBusy ? recordedOn : null,
     sheet: {
       open,
       title: t('prices.history.recordMenu', { day }),

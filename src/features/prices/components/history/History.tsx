@@ -25,8 +25,10 @@ export function History({ history, status }: Props): ReactElement {
   const menu = useRecordMenu(latest.id);
   const onMenu = useHasRole('editor') ? menu.openFor : undefined;
   const renderRow = useCallback(
-    (row: PriceRow) => <RecordRow row={row} onMenu={onMenu} />,
-    [onMenu],
+    (row: PriceRow) => (
+      <RecordRow row={row} onMenu={onMenu} busy={row.recordedOn === menu.deleting} />
+    ),
+    [onMenu, menu.deleting],
   );
   return (
     <>

@@ -15,9 +15,9 @@ import type { Day } from '@duocmua/domain/dates';
 import type { PriceRow } from '@duocmua/domain/prices';
 import type { ReactElement } from 'react';
 
-type Props = { row: PriceRow; onMenu?(day: Day): void };
+type Props = { row: PriceRow; onMenu?(day: Day): void; busy: boolean };
 
-export function RecordRow({ row, onMenu }: Props): ReactElement {
+export function RecordRow({ row, onMenu, busy }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const language = useLanguage();
@@ -37,6 +37,7 @@ export function RecordRow({ row, onMenu }: Props): ReactElement {
       {onMenu && (
         <IconButton
           icon={EllipsisVertical}
+          busy={busy}
           label={t('prices.history.recordActions', { day: formatDay(row.recordedOn) })}
           onPress={() => onMenu(row.recordedOn)}
         />
