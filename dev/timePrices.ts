@@ -22,9 +22,14 @@ function tableOf(size: number, age: number): string {
   return ['Loại;Mặt hàng;Đơn vị;Vùng;Giá;Ngày;Nguồn', ...rows].join('\n');
 }
 
-async function timed<T>(work: () => T): Promise<[Awaited<T>, number]> {
-  const start = performance.now();
-  return [await work(), Math.round(performance.now() - start)];
+async function timed<T>(work: () => T): Promise<[Awaited<T>, string]> {
+  const [start, cpuStart] = [Date.now(), process.cpuUsage()];
+  const result = await work();
+  const { user, system } = process.cpuUsage(cpuStart);
+  return [
+    result,
+    `${Date.now() - start} ms (${Math.round((user + system) / 1000)} of CPU)`,
+  ];
 }
 
 /** Publishes to a project of its own on the stack that `npm run dev` has started. */
@@ -39,7 +44,7 @@ async function timeTables(size: number): Promise<void> {
     const confirmed = concerns.map(({ id }) => id);
     const [, publish] = await timed(() => publishRecords(store, { records, confirmed }));
     console.log(
-      `${records.length} rows, day ${DAYS - age}: parse ${parse} ms, review ${review} ms, publish ${publish} ms`,
+      `${records.length} rows, day ${DAYS - age}: parse ${parse}, review ${review}, publish ${publish}`,
     );
   }
   await close();
