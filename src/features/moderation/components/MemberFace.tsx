@@ -1,4 +1,7 @@
-import { Avatar, Column, Row, Text } from '@/components/ui';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Ticket from 'lucide-react-native/icons/ticket';
+
+import { Avatar, Column, Meta, Row, Text } from '@/components/ui';
 import { useFormat } from '@/i18n';
 
 import { StandingPills } from './StandingPills';
@@ -14,10 +17,8 @@ export function MemberFace({ member }: { member: MemberCard }): ReactElement {
       <Avatar name={member.displayName} url={member.avatarUrl} />
       <Column gap="xs" fill>
         <Text variant="heading">{member.displayName}</Text>
-        <Text
-          variant="small"
-          color="inkSoft"
-        >{`${format.place(member)} · ${member.referralCode}`}</Text>
+        <Meta icon={MapPin} text={format.place(member)} />
+        <Meta icon={Ticket} text={member.referralCode} />
         <StandingPills member={member} />
       </Column>
     </Row>

@@ -84,7 +84,7 @@ export const moderation: English<'moderation'> = {
     keep: 'Keep',
     remove: 'Remove',
     removeQuestion: 'Remove this post?',
-    removeEffect: 'It and its photos are deleted for good. Its author is told.',
+    removeEffect: 'The post and its photos are deleted for good. Its author is told.',
     empty: 'No reports are waiting',
     emptyText: 'Reported topics, replies and listings wait here for your review.',
   },
