@@ -26,9 +26,9 @@ export const LISTINGS: SampleListing[] = [
     offer: ['supplies', '92', 300, 'sack', 640_000],
     pictures: ['sacks', 'ripeField'],
     chat: [
-      'Chào anh, tôi lấy 12 bao thì có giao tới xã Trường Xuân không?',
+      'Tôi lấy 12 bao thì có giao tới xã Trường Xuân không?',
       'Dạ có, sáng thứ Bảy ghe bên em đi ngang đó.',
-      'Vậy anh để cho tôi 12 bao nghen.',
+      'Vậy để cho tôi 12 bao nghen.',
       'Dạ, em ghi rồi. Nhận hàng rồi trả tiền cũng được.',
     ],
   },

@@ -7,8 +7,7 @@ import {
 import { provinceField } from '@duocmua/domain/validation';
 import { z } from 'zod';
 
-import { callable } from '../core';
-import { cursorField, latestPage } from '../core/cursors';
+import { callable, cursorField, latestPage } from '../core';
 
 import type { ListListings, ListMyListings } from '@duocmua/domain/market';
 

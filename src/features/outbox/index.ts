@@ -1,3 +1,5 @@
+export { OutboxNote } from './components/OutboxNote';
+export { RefusalNote } from './components/RefusalNote';
 export { useKeepSending } from './hooks/useKeepSending';
 export { dequeue, enqueue, isDue, sendAgain } from './services/queue';
 export type { Outbox, Queued } from './services/queue';

@@ -1,3 +1,40 @@
 import type { English } from '../../types';
 
-export const chat: English<'chat'> = {};
+export const chat: English<'chat'> = {
+  name: 'Messages',
+  signInReason: 'Sign in to message buyers and sellers.',
+  none: 'No messages yet',
+  noneText: 'Open a listing in the market and tap “Contact the seller”.',
+  browse: 'Go to the market',
+  you: 'You',
+  unread_one: '{{count}} unread message',
+  unread_other: '{{count}} unread messages',
+  side: { buyer: 'Buyer', seller: 'Seller' },
+  write: 'Write a message',
+  caution: 'See the goods before you pay. Never give anyone a sign-in code or password.',
+  start: 'Tap a question to send it:',
+  opener: {
+    available: 'Is this still available?',
+    price: 'What is today’s price?',
+    delivery: 'Do you deliver?',
+  },
+  progress: {
+    waiting: 'Sends itself once online',
+    sending: 'Sending',
+    failed: 'Not sent',
+    sent: 'Sent',
+    seen: 'Seen',
+  },
+  waiting_one: '{{count}} message is waiting to go.',
+  waiting_other: '{{count}} messages are waiting to go.',
+  failed_one: '{{count}} message was not sent.',
+  failed_other: '{{count}} messages were not sent.',
+  open: 'Open',
+  deleteUnsent: 'Delete this unsent message?',
+  blocking: 'You are blocking this person, so neither of you can send messages.',
+  hasLeft: 'This person has left Được Mùa and gets no more messages.',
+  fault: {
+    notOnSale: 'This listing is no longer on sale.',
+    cannotMessage: 'You can’t message this person.',
+  },
+};

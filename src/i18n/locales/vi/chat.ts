@@ -1,1 +1,35 @@
-export const chat = {};
+export const chat = {
+  name: 'Tin nhắn',
+  signInReason: 'Đăng nhập để nhắn tin với người mua và người bán.',
+  none: 'Chưa có tin nhắn nào',
+  noneText: 'Mở một tin trong chợ rồi bấm “Nhắn cho người bán”.',
+  browse: 'Vào chợ',
+  you: 'Bạn',
+  unread_other: '{{count}} tin nhắn chưa đọc',
+  side: { buyer: 'Người mua', seller: 'Người bán' },
+  write: 'Viết tin nhắn',
+  caution: 'Hãy xem hàng rồi mới trả tiền. Đừng cho ai biết mã xác nhận hay mật khẩu.',
+  start: 'Bấm một câu để gửi ngay:',
+  opener: {
+    available: 'Hàng này còn không?',
+    price: 'Giá hôm nay bao nhiêu?',
+    delivery: 'Có giao tận nơi không?',
+  },
+  progress: {
+    waiting: 'Sẽ tự gửi khi có mạng',
+    sending: 'Đang gửi',
+    failed: 'Chưa gửi được',
+    sent: 'Đã gửi',
+    seen: 'Đã xem',
+  },
+  waiting_other: '{{count}} tin nhắn đang chờ gửi.',
+  failed_other: '{{count}} tin nhắn chưa gửi được.',
+  open: 'Mở xem',
+  deleteUnsent: 'Xóa tin nhắn chưa gửi này?',
+  blocking: 'Bạn đang chặn người này nên hai bên không nhắn được cho nhau.',
+  hasLeft: 'Người này đã rời Được Mùa nên không nhận tin nhắn nữa.',
+  fault: {
+    notOnSale: 'Tin này không còn bán nữa.',
+    cannotMessage: 'Bạn không thể nhắn tin cho người này.',
+  },
+};

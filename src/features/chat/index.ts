@@ -1,0 +1,2 @@
+export { ChatsButton } from './components/ChatsButton';
+export { useContact } from './hooks/useContact';

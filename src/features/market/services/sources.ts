@@ -1,0 +1,50 @@
+import { LISTING_SEARCH } from '@duocmua/domain/market';
+import { idField } from '@duocmua/domain/validation';
+
+import { call, defineSource, fetchGuardedDoc } from '@/api';
+import { defineSearch } from '@/features/search';
+
+import type { LocalValue } from '@/api';
+import type {
+  Listing,
+  ListingRow,
+  ListListings,
+  ListMyListings,
+} from '@duocmua/domain/market';
+
+export const listingList = defineSource({
+  name: 'listings',
+  scope: 'personal',
+  keep: 8,
+  fetch: (filter: Omit<ListListings['input'], 'cursor'>, cursor) =>
+    call<ListListings>('listListings', { ...filter, cursor }),
+});
+
+export const listingSearch = defineSearch(LISTING_SEARCH);
+
+export const myListings = defineSource({
+  name: 'myListings',
+  scope: 'personal',
+  fetch: (_none: null, cursor) => call<ListMyListings>('listMyListings', { cursor }),
+});
+
+export const listingSource = defineSource({
+  name: 'listing',
+  scope: 'personal',
+  fetch: async (id: string) =>
+    idField.safeParse(id).success ? fetchGuardedDoc<Listing>(`listings/${id}`) : null,
+});
+
+/** The row last tapped, which stands in for its listing until the rest comes. */
+export const openedListing: LocalValue<ListingRow | null> = {
+  name: 'openedListing',
+  scope: 'personal',
+  initial: null,
+};
+
+/** The market and province that the member last looked at. */
+export const marketChoice: LocalValue<Omit<ListListings['input'], 'cursor'>> = {
+  name: 'marketChoice',
+  scope: 'personal',
+  initial: { market: 'supplies', province: null },
+};
