@@ -109,6 +109,7 @@ test('a changed profile shows at once, and signing out asks first', async ({
   await expect(page.getByText(t('account.signOut.question'))).toBeVisible();
   await button(phone, 'account.signOut.label').last().click();
   await expect(page.getByText(t('account.signOut.done'))).toBeVisible();
+  await expect(button(phone, 'shell.openMenu')).toBeVisible();
   await phone.restart('/profile');
   await expect(page.getByText(t('shell.signInTitle'))).toBeVisible();
 });

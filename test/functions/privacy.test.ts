@@ -1,7 +1,11 @@
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
+
 import { bylineOf } from '@duocmua/domain/accounts';
 import { DAY_MS } from '@duocmua/domain/dates';
 import { DELETION_GUIDE, PRIVACY_NOTICE, TERMS } from '@duocmua/domain/legal';
 import { DELETION_GRACE_MS } from '@duocmua/domain/privacy';
+import { formatPhone } from '@duocmua/domain/signIn';
 import { DocumentReference } from 'firebase-admin/firestore';
 
 import { BYLINE } from '../../functions/src/core';
@@ -164,6 +168,35 @@ describe('a deletion request', () => {
     ]);
   });
 });
+
+test("the operator's script files a request, but only when confirmed", async () => {
+  const member = await server.makeMember();
+  const { uid: id } = await server.auth.createUser({ email: 'lan@example.com' });
+  const typed = formatPhone(member.phone).split(' ');
+  const script = (...args) =>
+    promisify(execFile)(
+      process.execPath,
+      [
+        '--import=tsx',
+        'deploy/requestDeletion.ts',
+        `--project=${server.db.projectId}`,
+        ...args,
+      ],
+      { env: process.env },
+    );
+
+  expect((await script(...typed)).stdout).toContain(member.displayName);
+  expect(await askedAt(member)).toBeNull();
+  await Promise.all([
+    script(...typed, '--confirm'),
+    script('lan@example.com', '--confirm'),
+    expect(script('0399999999', '--confirm')).rejects.toThrow('Nobody signs in with'),
+  ]);
+  expect([await askedAt(member), await askedAt({ id })]).toEqual([
+    expect.any(Number),
+    expect.any(Number),
+  ]);
+}, 90_000);
 
 describe('the purge', () => {
   test("empties what a link names, and leaves the rest and other people's documents", async () => {

@@ -42,8 +42,8 @@ async function purge(context: Context, uid: string): Promise<void> {
   // Until a round finds nothing: a trigger under way can copy the name once more.
   do {
     found = await unlinkAllButRecord(context, uid);
+    await removeAllPhotos(context, uid);
   } while (found > 0);
-  await removeAllPhotos(context, uid);
   // Last, since it is how the next run finds a purge that was cut short.
   await accountRef(context.db, uid).delete();
 }

@@ -1,8 +1,9 @@
+import { CommonActions } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { endSignIn } from '@/api';
 import { showToast, useConfirm } from '@/components/ui';
-import { useAppNavigation, useToastAction } from '@/features/shell';
+import { tabRoute, useAppNavigation, useToastAction } from '@/features/shell';
 
 import type { Action } from '@/api';
 
@@ -17,7 +18,8 @@ export function useSignOut(): Action<[]> {
       confirmLabel: t('account.signOut.label'),
     });
     if (isSure) {
-      navigation.popToTop();
+      // Every tab starts afresh, so the next person finds none of these screens open.
+      navigation.dispatch(CommonActions.reset({ routes: [{ name: tabRoute('Home') }] }));
       await endSignIn();
       showToast(t('account.signOut.done'));
     }
