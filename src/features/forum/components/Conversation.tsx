@@ -3,9 +3,9 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FixedPage, Guidance, PagedList, SectionTitle } from '@/components/ui';
+import { useShowLastRow } from '@/hooks/useShowLastRow';
 
 import { useReplyCount } from '../hooks/useReplyCount';
-import { useShowLastRow } from '../hooks/useShowLastRow';
 
 import { EarlierReplies } from './EarlierReplies';
 import { QueuedReplyCard } from './QueuedReplyCard';

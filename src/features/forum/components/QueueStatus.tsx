@@ -4,10 +4,11 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Meta, Note, Row } from '@/components/ui';
+import { sendAgain } from '@/features/outbox';
 import { useDeletion } from '@/features/shell';
 import { useFailureText } from '@/i18n';
 
-import { discardQueued, retryQueued } from '../services/replyQueue';
+import { discardQueued, replyQueue } from '../services/replyQueue';
 
 import { PostAction } from './PostAction';
 
@@ -37,7 +38,7 @@ export function QueueStatus({ reply }: { reply: QueuedReply }): ReactElement {
             small
             variant="outlined"
             label={t('common.retry')}
-            onPress={() => retryQueued(reply)}
+            onPress={() => sendAgain(replyQueue, reply.id)}
           />
         </Row>
       </>

@@ -1,18 +1,14 @@
-import { useEffect } from 'react';
-
 import { useLocal } from '@/api';
-import { useMemberId } from '@/features/session';
+import { useKeepSending } from '@/features/outbox';
 
-import { keepSending } from '../services/keepSending';
 import { replyQueue } from '../services/replyQueue';
+import { sendQueued } from '../services/sendQueued';
 
-/** Sends queued replies from any screen, and starts afresh when one is added or tried again. */
+/** Sends queued replies from any screen. */
 export function ReplySender(): null {
-  const uid = useMemberId();
-  const unfinished = useLocal(replyQueue)
-    ?.filter(({ stage, listedAfter }) => stage !== 'failed' && listedAfter === null)
-    .map(({ id }) => id)
-    .join();
-  useEffect(() => (uid && unfinished ? keepSending(uid) : undefined), [uid, unfinished]);
+  const unfinished = useLocal(replyQueue)?.filter(
+    ({ stage, listedAfter }) => stage !== 'failed' && listedAfter === null,
+  );
+  useKeepSending(sendQueued, unfinished);
   return null;
 }

@@ -2,9 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useLocal } from '@/api';
 import { Note } from '@/components/ui';
+import { isDue } from '@/features/outbox';
 import { useAppNavigation } from '@/features/shell';
 
-import { isDue, replyQueue } from '../services/replyQueue';
+import { replyQueue } from '../services/replyQueue';
 
 import type { ReactElement } from 'react';
 

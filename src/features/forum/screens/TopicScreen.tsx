@@ -1,7 +1,6 @@
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/ui';
+import { RefreshButton } from '@/components/ui';
 import { BlockedGuard } from '@/features/moderation';
 import { useItemNotices } from '@/features/notices';
 import { useMemberId } from '@/features/session';
@@ -34,14 +33,7 @@ export function TopicScreen({ route }: ScreenProps<'Topic'>): ReactElement {
     <>
       <StackHeader
         title={t('forum.topic')}
-        actions={
-          <IconButton
-            icon={RefreshCw}
-            label={t('common.refresh')}
-            busy={read.isRefreshing}
-            onPress={refresh}
-          />
-        }
+        actions={<RefreshButton state={{ ...read, refresh }} />}
       />
       {topic ? (
         // Keyed, since a notice can give this screen another topic, with its own draft.

@@ -1,3 +1,5 @@
+import { act, renderHook } from '@testing-library/react-native';
+
 import {
   createDoc,
   currentViewer,
@@ -6,11 +8,12 @@ import {
   loadLocal,
   setViewer,
 } from '@/api';
+import { sendAgain } from '@/features/outbox';
 
 import { startApi } from '../../../../test/app/startApi';
+import { ReplySender } from '../components/ReplySender';
 
-import { keepSending } from './keepSending';
-import { discardQueued, queueReply, replyQueue, retryQueued } from './replyQueue';
+import { discardQueued, queueReply, replyQueue } from './replyQueue';
 import { sendQueued } from './sendQueued';
 
 jest.mock('@/api/firestore/write');
@@ -41,7 +44,7 @@ test('a bad link holds the queue in order, and a refusal fails one reply alone',
   expect(await stages()).toEqual(['failed', 'waiting', 'waiting']);
 
   await sendQueued(uid);
-  await retryQueued({ id: 'a' });
+  await sendAgain(replyQueue, 'a');
   await sendQueued(uid);
   expect(written()).toEqual([...'abbca'].map(id => `replies/${id}`));
   expect(await stages()).toEqual(['sent', 'sent', 'sent']);
@@ -92,9 +95,9 @@ test('a silent link is tried again after ever longer waits, until stopped', asyn
   jest.useFakeTimers();
   createDoc.mockRejectedValue(new FailureError('unreachable'));
   await queue('a');
-  const stop = keepSending(uid);
+  const { unmount: stop } = renderHook(ReplySender, { wrapper: phone.wrapper });
 
-  await jest.advanceTimersByTimeAsync(10_000);
+  await act(() => jest.advanceTimersByTimeAsync(10_000));
   expect(createDoc).toHaveBeenCalledTimes(3);
   stop();
   await jest.advanceTimersByTimeAsync(120_000);

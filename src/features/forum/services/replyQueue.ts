@@ -1,34 +1,25 @@
 import { changeLocal, withdrawPhotos } from '@/api';
+import { dequeue, enqueue } from '@/features/outbox';
 
-import type { DraftPhoto, LocalValue } from '@/api';
-import type { Failure } from '@/types/loading';
+import type { DraftPhoto } from '@/api';
+import type { Outbox, Queued } from '@/features/outbox';
 
 type Written = { id: string; topicId: string; body: string; photos: DraftPhoto[] };
 
-export type QueuedReply = Written & {
-  /** A sent reply stays until its topic's list has it, so that it never blinks out. */
-  stage: 'waiting' | 'sending' | 'failed' | 'sent';
-  failure: Failure | null;
-  /** Every copy of the list saved after this moment was asked for after the reply landed. */
-  listedAfter: number | null;
-};
+export type QueuedReply = Written &
+  Queued & {
+    /** Every copy of the list saved after this moment was asked for after the reply landed. */
+    listedAfter: number | null;
+  };
 
-export const replyQueue: LocalValue<QueuedReply[]> = {
+export const replyQueue: Outbox<QueuedReply> = {
   name: 'replyQueue',
   scope: 'personal',
   initial: [],
 };
 
-/** One caught in mid-send by a restart is due again. */
-export function isDue({ stage }: QueuedReply): boolean {
-  return stage === 'waiting' || stage === 'sending';
-}
-
 export function queueReply(written: Written): Promise<void> {
-  return changeLocal(replyQueue, (queue): QueuedReply[] => [
-    ...queue.filter(({ id }) => id !== written.id),
-    { ...written, stage: 'waiting', failure: null, listedAfter: null },
-  ]);
+  return enqueue(replyQueue, { ...written, listedAfter: null });
 }
 
 export function changeQueued(
@@ -45,11 +36,7 @@ export function changeQueued(
 }
 
 export function dropQueued(ids: string[]): Promise<void> {
-  return changeLocal(replyQueue, queue => queue.filter(({ id }) => !ids.includes(id)));
-}
-
-export function retryQueued({ id }: QueuedReply): Promise<void> {
-  return changeQueued(id, () => ({ stage: 'waiting', failure: null }));
+  return dequeue(replyQueue, ({ id }) => ids.includes(id));
 }
 
 export async function discardQueued({ id, photos, failure }: QueuedReply): Promise<void> {
