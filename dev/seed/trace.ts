@@ -1,3 +1,0 @@
-import type { Seeder } from './context';
-
-export const seedTrace: Seeder = async () => {};
