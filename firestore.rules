@@ -474,6 +474,13 @@ service cloud.firestore {
       allow delete: if mayWrite() && isUser(resource.data.userId);
     }
 
+    // ---- Trace ----
+
+    // Anyone else reads a batch by its code, through a function that leaves the uid out.
+    match /batches/{id} {
+      allow read: if isUser(resource.data.producerId);
+    }
+
     // ---- Market and chat ----
 
     match /listings/{id} {
