@@ -8,7 +8,7 @@ const isForecast = request =>
 
 async function refreshed({ page, t }) {
   const asked = page.waitForRequest(isForecast);
-  const refresh = page.getByRole('button', { name: t('weather.refresh') });
+  const refresh = page.getByRole('button', { name: t('common.refresh') });
   await refresh.click();
   const request = await asked;
   const { result } = await (await request.response()).json();

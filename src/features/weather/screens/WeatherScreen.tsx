@@ -1,7 +1,6 @@
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 
-import { Column, IconButton, Page, SavedCopyBanner } from '@/components/ui';
+import { Column, Page, RefreshButton, SavedCopyBanner } from '@/components/ui';
 import { StackHeader } from '@/features/shell';
 
 import { NowCard } from '../components/NowCard';
@@ -21,16 +20,7 @@ export function WeatherScreen(): ReactElement {
       <StackHeader
         title={t('weather.title')}
         subtitle={data ? undefined : place?.name}
-        actions={
-          place && (
-            <IconButton
-              icon={RefreshCw}
-              label={t('weather.refresh')}
-              busy={weather.isRefreshing}
-              onPress={weather.refresh}
-            />
-          )
-        }
+        actions={place && <RefreshButton state={weather} />}
       />
       {data && failure && <SavedCopyBanner {...weather} failure={failure} />}
       <Page refresh={weather}>

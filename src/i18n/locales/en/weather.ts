@@ -2,7 +2,6 @@ import type { English } from '../../types';
 
 export const weather: English<'weather'> = {
   title: 'Weather',
-  refresh: 'Get a new forecast',
   none: 'No forecast available',
   runOut: 'The saved forecast has run out. Try again when you are online.',
   serverDown: 'The forecast source is down. Try again in a few minutes.',

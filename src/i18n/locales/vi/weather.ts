@@ -1,6 +1,5 @@
 export const weather = {
   title: 'Thời tiết',
-  refresh: 'Tải dự báo mới',
   none: 'Chưa có dự báo',
   runOut: 'Dự báo lưu trong máy đã hết hạn. Hãy tải lại khi có mạng.',
   serverDown: 'Nguồn dự báo đang gián đoạn. Hãy thử lại sau ít phút.',
