@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, space } from '@/theme';
 
 import { Text } from '../basics/Text';
-import { Column } from '../layout/Flex';
+import { Column, Row } from '../layout/Flex';
 
 import { StageMarker } from './StageMarker';
 
@@ -20,6 +20,8 @@ export type TimelineEntry = {
   stage?: Stage;
   icon?: LucideIcon;
   tone?: Tone;
+  /** A control beside the title. */
+  trailing?: ReactNode;
   /** Notes or controls under the entry. */
   content?: ReactNode;
 };
@@ -28,7 +30,7 @@ export function Timeline({ entries }: { entries: TimelineEntry[] }): ReactElemen
   return (
     <View role="list">
       {entries.map(
-        ({ id, title, detail, stage = 'done', icon, tone, content }, index) => {
+        ({ id, title, detail, stage = 'done', icon, tone, trailing, content }, index) => {
           const next = entries.at(index + 1);
           return (
             <View key={id} role="listitem" style={styles.entry}>
@@ -41,19 +43,22 @@ export function Timeline({ entries }: { entries: TimelineEntry[] }): ReactElemen
                 )}
               </View>
               <Column gap="sm" fill style={[styles.words, next && styles.beforeNext]}>
-                <View>
-                  <Text
-                    variant="heading"
-                    color={stage === 'upcoming' ? 'inkFaint' : 'ink'}
-                  >
-                    {title}
-                  </Text>
-                  {detail ? (
-                    <Text variant="small" color="inkSoft">
-                      {detail}
+                <Row gap="none" top>
+                  <Column gap="none" fill>
+                    <Text
+                      variant="heading"
+                      color={stage === 'upcoming' ? 'inkFaint' : 'ink'}
+                    >
+                      {title}
                     </Text>
-                  ) : null}
-                </View>
+                    {detail ? (
+                      <Text variant="small" color="inkSoft">
+                        {detail}
+                      </Text>
+                    ) : null}
+                  </Column>
+                  {trailing}
+                </Row>
                 {content}
               </Column>
             </View>
