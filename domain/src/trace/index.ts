@@ -32,6 +32,7 @@ export { batchFacts, earlyRemark, harvestFact, intervalRemark } from './describe
 export { describeCorrections, describeEvents } from './describeHistory';
 export type { EventPassage, Passage } from './describeHistory';
 export { earlyHarvest, earlyHarvestWith } from './interval';
+export type { EarlyHarvest } from './interval';
 export {
   batchSchema,
   checkEventDate,

@@ -22,8 +22,9 @@ export const batchPath = (batchId: string): string => `batches/${batchId}`;
 export const logPath = (code: string): string => `events/${code}`;
 
 export function traceOf(batch: Batch, { events, corrections }: Log): Trace {
-  const { producerId: _private, ...shown } = batch;
-  return { ...shown, events, corrections };
+  const shown: Trace & Partial<Batch> = { ...batch, events, corrections };
+  delete shown.producerId;
+  return shown;
 }
 
 /** A batch's two documents, by path. */
