@@ -3,10 +3,9 @@ import Clock from 'lucide-react-native/icons/clock';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Meta, Note, Row } from '@/components/ui';
-import { sendAgain } from '@/features/outbox';
+import { Meta, Row } from '@/components/ui';
+import { RefusalNote, sendAgain } from '@/features/outbox';
 import { useDeletion } from '@/features/shell';
-import { useFailureText } from '@/i18n';
 
 import { discardQueued, replyQueue } from '../services/replyQueue';
 
@@ -18,30 +17,19 @@ import type { ReactElement } from 'react';
 /** Why a reply hasn't gone, and what can be done about it. */
 export function QueueStatus({ reply }: { reply: QueuedReply }): ReactElement {
   const { t } = useTranslation();
-  const failureText = useFailureText();
   const { stage, failure } = reply;
   const deletion = useDeletion({ title: t('forum.deleteReply') }, () =>
     discardQueued(reply),
   );
-  const discard = { label: t('common.delete'), onPress: deletion.run };
 
   if (failure) {
-    // The rules give no reason. With the account in good standing, it is the topic.
-    const isClosed = failure.kind === 'denied' && !failure.fault;
     return (
-      <>
-        <Note tone="red" text={isClosed ? t('forum.closed') : failureText(failure)} />
-        <Row>
-          <Button fill small variant="dangerLink" {...discard} />
-          <Button
-            fill
-            small
-            variant="outlined"
-            label={t('common.retry')}
-            onPress={() => sendAgain(replyQueue, reply.id)}
-          />
-        </Row>
-      </>
+      <RefusalNote
+        failure={failure}
+        deniedText={t('forum.closed')}
+        onDelete={deletion.run}
+        onRetry={() => sendAgain(replyQueue, reply.id)}
+      />
     );
   }
   return stage === 'sent' ? (
@@ -49,7 +37,9 @@ export function QueueStatus({ reply }: { reply: QueuedReply }): ReactElement {
   ) : (
     <Row spread>
       <Meta icon={Clock} color="blue" text={t('forum.sendsItself')} />
-      {stage === 'waiting' && <PostAction icon={Trash} {...discard} />}
+      {stage === 'waiting' && (
+        <PostAction icon={Trash} label={t('common.delete')} onPress={deletion.run} />
+      )}
     </Row>
   );
 }
