@@ -86,3 +86,11 @@ test.each([
   );
   expect((await server.read('articles/a')) !== null).toBe(isKept);
 });
+
+test("a former member's text keeps no address of their pictures", async () => {
+  const [, picture] = await givenArticle();
+  await server.write('articleBodies/a', { bodyMarkdown: `Sạ thưa\n\n![Mạ](${picture})` });
+  const purged = await server.write('articleBodies/a', { authorId: null, photoUrls: [] });
+  await fireTwice('articleBodyWritten', purged);
+  expect((await server.read('articleBodies/a')).bodyMarkdown).toBe('Sạ thưa');
+});

@@ -1,4 +1,6 @@
-import { deleteAll, trigger } from '../core';
+import { namePictures, placePictures } from '@duocmua/domain/articles';
+
+import { deleteAll, trigger, unlessMissing } from '../core';
 import { removePhotos } from '../photos';
 
 import type { ArticleBody, Headline } from '@duocmua/domain/articles';
@@ -27,11 +29,20 @@ export const articleWritten = trigger<Headline>(
 
 export const articleBodyWritten = trigger<ArticleBody>(
   'articleBodies/{id}',
-  async ({ before, after }, context) => {
+  async ({ before, after, params }, context) => {
     if (before) {
       await removePhotos(context, before.authorId, before.photoUrls, {
         except: after?.photoUrls,
       });
+    }
+    // A picture's address names its owner's folder, so a former member's text keeps none.
+    if (before?.authorId && after?.authorId === null) {
+      const text = namePictures(after.bodyMarkdown, before.photoUrls);
+      await context.db
+        .collection('articleBodies')
+        .doc(params.id)
+        .update({ bodyMarkdown: placePictures(text, []) })
+        .catch(unlessMissing);
     }
   },
 );
