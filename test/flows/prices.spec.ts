@@ -179,6 +179,7 @@ test('the last sheet asks about a jump, and keeps its edits through a restart', 
     as: await makeMember(EDITOR),
     path: '/editor/prices/last',
   });
+  await page.getByRole('radio', { name: 'Miền Bắc' }).click();
   const urea = page.getByRole('textbox', { name: 'Urê Ninh Bình' });
   await expect(urea).toHaveValue('560.000 – 620.000');
   await urea.fill('900k');

@@ -4,7 +4,6 @@ import { shiftDay } from '../dates';
 import { readFault } from '../faults';
 import { foldText } from '../text';
 
-import { itemId } from './ids';
 import {
   biggestMovers,
   CATALOGUE,
@@ -25,6 +24,7 @@ import {
   searchRows,
   seriesIdOf,
 } from '.';
+import { itemId } from './ids';
 
 const TODAY = '2027-01-08';
 const UREA = { category: 'fertilizer', item: 'urea', unit: 'kg', regionCode: 'mekong' };
