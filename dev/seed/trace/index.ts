@@ -56,7 +56,7 @@ export const seedTrace: Seeder = async context => {
   const documents = {};
   for (const sample of [...SAMPLES, ...copies]) {
     const trace = await sampleTrace(sample, context);
-    Object.assign(documents, documentsOf(trace, people.farmer.id, [random.id()]));
+    Object.assign(documents, documentsOf(trace, people.farmer.id, []));
   }
   await setAll(documents);
 };

@@ -66,7 +66,7 @@ export const vi = {
   },
   missing: {
     unknown: {
-      title: 'Không có lô hàng nào mang mã này',
+      title: 'Không tìm thấy mã lô này',
       text: 'Hãy so lại từng ký tự với mã in trên tem, hoặc quét lại mã QR.',
     },
     withdrawn: {

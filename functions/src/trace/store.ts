@@ -10,7 +10,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 export type Log = History & {
   batchId: string;
   producerId: string | null;
-  /** The writes that have landed. */
+  /** The latest writes to have landed. */
   writeIds: string[];
 };
 

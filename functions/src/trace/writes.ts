@@ -20,6 +20,8 @@ import type { Transaction } from 'firebase-admin/firestore';
 type Producer = Services & { account: Member };
 type Opened = { trace: Trace; writeIds: string[] };
 
+const WRITES_REMEMBERED = 100;
+
 async function ownBatch(
   transaction: Transaction,
   { db, account }: Producer,
@@ -94,13 +96,10 @@ export function changeBatch(
     if (!changed.ok) {
       throw refusal('failed-precondition', changed.fault);
     }
-    const isNew = writeIds.length === 0;
-    if (isNew || changed.value !== trace) {
-      const documents = documentsOf(changed.value, account.id, [...writeIds, writeId]);
-      Object.entries(documents).forEach(([path, data]) =>
-        transaction.set(db.doc(path), data),
-      );
-    }
+    const landed = [...writeIds, writeId].slice(-WRITES_REMEMBERED);
+    Object.entries(documentsOf(changed.value, account.id, landed)).forEach(
+      ([path, data]) => transaction.set(db.doc(path), data),
+    );
     return changed.value;
   });
 }

@@ -13,7 +13,7 @@ type HistoryPage = Record<keyof History, Html[]>;
 function item({ title, times, lines, flag }: Passage & Partial<EventPassage>): Html {
   return html`<li class="${flag?.tone}">
     <h3>${title}</h3>
-    <div class="soft">${times.join(' · ')}</div>
+    ${times.map(time => html`<div class="soft">${time}</div>`)}
     ${flag && html`<span class="pill">${flag.label}</span>`}
     ${lines.map(line => html`<p>${line}</p>`)}
   </li>`;

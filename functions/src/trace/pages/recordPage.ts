@@ -82,9 +82,12 @@ export function recordPage(
       name,
     );
   const labels = labelsAddress(services.settings.publicBaseUrl, trace.code);
-  const parts = [
+  const head = [
     summary(trace, words, services),
     remark && card(remark.title, remark.text, `remark ${remark.tone}`),
+  ];
+  const parts = [
+    remark?.tone === 'red' ? head.reverse() : head,
     trace.events.length === 0 && card(words.timeline, words.noEvents),
     list('timeline', events),
     list('corrections', corrections),

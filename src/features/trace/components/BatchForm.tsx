@@ -6,9 +6,9 @@ import { DateField, InputField, showToast } from '@/components/ui';
 import { FormPage, useDraftForm } from '@/features/forms';
 import { PhotoField } from '@/features/photos';
 import { useMember } from '@/features/session';
-import { useAppNavigation } from '@/features/shell';
 import { useFormat } from '@/i18n';
 
+import { useLeaveForBatch } from '../hooks/useLeaveForBatch';
 import { useTraceWords } from '../hooks/useTraceWords';
 import { useWarnedSubmit } from '../hooks/useWarnedSubmit';
 import { batchAsTyped, batchForm } from '../services/batchForm';
@@ -26,7 +26,7 @@ import type { ReactElement } from 'react';
 export function BatchForm({ trace }: { trace?: Trace }): ReactElement {
   const { t } = useTranslation();
   const { fields } = useTraceWords();
-  const navigation = useAppNavigation();
+  const leave = useLeaveForBatch();
   const area = useFormat().place(useMember());
   const draft = useDraftForm({
     name: trace ? `batch/${trace.id}` : 'batch',
@@ -36,9 +36,9 @@ export function BatchForm({ trace }: { trace?: Trace }): ReactElement {
       const [photoUrl = null] = await upload(photos);
       return saveBatch(trace?.id ?? id, { ...values, photoUrl });
     },
-    onSent({ code }) {
+    onSent(saved) {
       showToast(t('common.saved'));
-      navigation.popTo('Batch', { code });
+      leave(saved);
     },
   });
   const { control } = draft.form;

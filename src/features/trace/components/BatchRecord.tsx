@@ -39,8 +39,9 @@ export function BatchRecord({ trace, isMine, status }: Props): ReactElement {
   );
   return (
     <Page refresh={status} footer={isMine ? footer : undefined}>
+      {remark?.tone === 'red' && <Note {...remark} />}
       <BatchSummary trace={trace} />
-      {remark && <Note {...remark} />}
+      {remark && remark.tone !== 'red' && <Note {...remark} />}
       <EventLog trace={trace} onEdit={isMine ? openEvent : undefined} />
       <Corrections trace={trace} />
       <Text variant="small" color="inkSoft">

@@ -25,7 +25,7 @@ export function BatchRow({ batch }: { batch: Batch }): ReactElement {
       onPress={() => navigation.navigate('Batch', { code })}
     >
       <Text variant="small" color="inkSoft">
-        {`${harvest.label} ${harvest.value} · ${t('trace.eventCount', { count: eventCount })}`}
+        {`${harvest.label} ${harvest.value}\n${t('trace.eventCount', { count: eventCount })}`}
       </Text>
       <Pill label={formatBatchCode(code)} icon={QrCode} />
     </RowCard>

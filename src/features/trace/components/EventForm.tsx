@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, ChipsField, DateField, InputField, showToast } from '@/components/ui';
 import { FormPage, useDraftForm } from '@/features/forms';
-import { useAppNavigation, useDeletion } from '@/features/shell';
+import { useDeletion } from '@/features/shell';
 
+import { useLeaveForBatch } from '../hooks/useLeaveForBatch';
 import { useTraceWords } from '../hooks/useTraceWords';
 import { useWarnedSubmit } from '../hooks/useWarnedSubmit';
 import { earlyHarvestIfSaved, eventAsTyped, eventForm } from '../services/eventForm';
@@ -27,16 +28,15 @@ type Props = { trace: Trace; event?: TraceEvent };
 export function EventForm({ trace, event }: Props): ReactElement {
   const { t } = useTranslation();
   const { fields, types } = useTraceWords();
-  const navigation = useAppNavigation();
-  const leave = (): void => navigation.popTo('Batch', { code: trace.code });
+  const leave = useLeaveForBatch();
   const draft = useDraftForm({
     name: `event/${trace.id}/${event?.id ?? 'new'}`,
     schema: eventForm,
     defaults: eventAsTyped(event),
     send: (values, { id }) => saveEvent(trace.id, event?.id ?? id, values),
-    onSent() {
+    onSent(saved) {
       showToast(t('common.saved'));
-      leave();
+      leave(saved);
     },
   });
   const { control } = draft.form;

@@ -2,7 +2,7 @@ import Keyboard from 'lucide-react-native/icons/keyboard';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Note, Text } from '@/components/ui';
+import { Button, Note, Text, useBottomEdge } from '@/components/ui';
 import { useDevice } from '@/device';
 import { useFaultText } from '@/i18n';
 import { colors, radius, space } from '@/theme';
@@ -19,8 +19,9 @@ export function Viewfinder({ onUnavailable, onType }: Props): ReactElement {
   const faultText = useFaultText();
   const { QrScanner } = useDevice();
   const { fault, ...scanner } = useScanner();
+  const paddingBottom = space.gutter + useBottomEdge().inset;
   return (
-    <View style={styles.whole}>
+    <View style={[styles.whole, { paddingBottom }]}>
       <QrScanner
         {...scanner}
         onUnavailable={onUnavailable}
@@ -35,19 +36,14 @@ export function Viewfinder({ onUnavailable, onType }: Props): ReactElement {
         <View style={styles.frame} />
       </View>
       {fault ? <Note tone="red" text={faultText(fault)} /> : null}
-      <Button
-        label={t('trace.scanner.type')}
-        icon={Keyboard}
-        variant="white"
-        onPress={onType}
-      />
+      <Button label={t('trace.scanner.type')} icon={Keyboard} onPress={onType} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   whole: { flex: 1, gap: space.md, padding: space.gutter, backgroundColor: colors.night },
-  advice: { padding: space.md, borderRadius: radius.row, backgroundColor: colors.scrim },
+  advice: { padding: space.md, borderRadius: radius.row, backgroundColor: colors.night },
   middle: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   frame: {
     height: '100%',
@@ -55,6 +51,6 @@ const styles = StyleSheet.create({
     aspectRatio: 1,
     borderRadius: radius.sheet,
     borderWidth: 4,
-    borderColor: colors.onBrand,
+    borderColor: colors.brandBright,
   },
 });

@@ -8,7 +8,7 @@ export const trace: English<'trace'> = {
   codeHint: 'The 10 characters beside the QR code. A pasted link works too.',
   lookUp: 'Look up',
   scanner: {
-    aim: 'Hold the label’s QR code inside the frame',
+    aim: 'Hold the QR code inside the frame',
     type: 'Type the code',
     denied: 'The camera isn’t allowed',
     noCamera: 'The camera couldn’t be opened',

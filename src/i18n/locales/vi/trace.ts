@@ -53,9 +53,9 @@ export const trace = {
   qr: {
     title: 'Mã QR',
     picture: 'Mã QR của lô {{code}}',
-    sharePicture: 'Gửi ảnh mã QR',
-    shareLink: 'Gửi đường dẫn',
-    print: 'In tem khổ A4',
+    sharePicture: 'Gửi ảnh mã\u00a0QR',
+    shareLink: 'Gửi đường\u00a0dẫn',
+    print: 'In tem',
     message: 'Xem nguồn gốc {{product}}: {{address}}',
   },
   fault: {
