@@ -44,5 +44,5 @@ export function Text({
 
 const styles = StyleSheet.create({
   centered: { textAlign: 'center' },
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
 });
