@@ -35,7 +35,7 @@ export const trace: English<'trace'> = {
   editNamed: 'Edit {{name}}',
   removeEvent: 'Delete this event',
   removeTitle: 'Delete this event?',
-  removeText: 'Buyers will still see it in the log, struck through and marked “Removed”.',
+  removeText: 'Buyers will still see it in the log, marked “Removed”.',
   form: {
     public: 'This record is public',
     publicText: 'Anyone with the code can see your name and all that you enter here.',

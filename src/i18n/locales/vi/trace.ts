@@ -32,7 +32,7 @@ export const trace = {
   editNamed: 'Sửa {{name}}',
   removeEvent: 'Xóa công việc này',
   removeTitle: 'Xóa công việc này?',
-  removeText: 'Người mua vẫn thấy nó trong nhật ký, bị gạch ngang và ghi “Đã gỡ”.',
+  removeText: 'Người mua vẫn thấy nó trong nhật ký, kèm chữ “Đã gỡ”.',
   form: {
     public: 'Hồ sơ này công khai',
     publicText: 'Ai có mã cũng xem được tên bạn và mọi điều bạn ghi ở đây.',
