@@ -8,6 +8,7 @@ import { createFunctions } from '../../functions/src/createFunctions';
 import { portsFrom } from '../ports';
 
 import { fixAnswer, withFixedAnswers } from './fixedAnswers';
+import { withReadCounts } from './readCounts';
 import { devServices } from './services';
 
 import type { Services } from '../../functions/src/core';
@@ -33,7 +34,7 @@ onInit(() => {
 
 const { functions, jobs } = createFunctions(() => services);
 
-export const api = functions;
+export const api = withReadCounts(functions);
 
 /** `?name=X` runs that scheduled job and no name runs all, since the emulator runs none. */
 export const runJob = onRequest(options, async ({ query }, response) => {

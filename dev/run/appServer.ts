@@ -45,7 +45,7 @@ export async function serveApp(ports: Ports, options: BundlerOptions): Promise<v
   const server = createServer((request, response) => {
     // Parsing resolves every "..", so the path stays inside the project.
     const { pathname } = new URL(`${appAddress(ports)}${request.url}`);
-    if (pathname === '/app.js') {
+    if (pathname === '/app.js' || pathname === '/app.map') {
       sendBundle(request, response);
     } else if (pathname.startsWith('/assets/')) {
       const file = pathname.slice('/assets/'.length);

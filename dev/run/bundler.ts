@@ -11,6 +11,7 @@ export type BundlerOptions = {
   watch: boolean;
   /** React's development build: slower, with its warnings. */
   debug?: boolean;
+  minify?: boolean;
   /** Bundles nothing until asked, and then in this one process. */
   onDemand?: boolean;
 };
@@ -22,6 +23,7 @@ type Handler = (request: IncomingMessage, response: ServerResponse) => void;
 async function startMetro({
   watch,
   debug = false,
+  minify = false,
   onDemand,
 }: BundlerOptions): Promise<Handler> {
   const { createConnectMiddleware, loadConfig, mergeConfig } = await import('metro');
@@ -41,12 +43,13 @@ async function startMetro({
   const metro = await createConnectMiddleware(config, { watch });
   onStop(metro.end);
   return (request, response) => {
-    request.url = `/dev/browser/index.bundle?platform=web&dev=${debug}&minify=false`;
+    const part = request.url === '/app.map' ? 'map' : 'bundle';
+    request.url = `/dev/browser/index.${part}?platform=web&dev=${debug}&minify=${minify}`;
     metro.metroServer.processRequest(request, response, fail);
   };
 }
 
-/** Answers requests for the browser bundle. Metro starts with the first one. */
+/** Answers requests for the browser bundle and its map. Metro starts with the first one. */
 export function createBundler(options: BundlerOptions): Handler {
   let started: Promise<Handler> | undefined;
   return (request, response) => {

@@ -8,9 +8,11 @@ import { SEEDERS } from './seeders';
 
 import type { Layout } from '../run/layout';
 
+/** Each `seed` draws other ids, authors, amounts and pictures. The people stay the same. */
 export async function loadSampleData(
   { ports, dataDir }: Layout,
   scale: number,
+  seed: number = 0,
 ): Promise<void> {
   const admin = connectAdmin(ports);
   const now = Date.now();
@@ -18,8 +20,8 @@ export async function loadSampleData(
   await pauseTriggers(ports);
   try {
     const people = await seedPeople(services);
-    for (const [name, seed] of Object.entries(SEEDERS)) {
-      await seed(seedContext(name, services, { scale, people }));
+    for (const [name, seeder] of Object.entries(SEEDERS)) {
+      await seeder(seedContext(seed ? `${name}-${seed}` : name, services, { scale, people }));
     }
   } finally {
     await admin.close();
