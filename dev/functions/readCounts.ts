@@ -1,13 +1,7 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 import { ServerResponse } from 'node:http';
 
-import {
-  AggregateQuery,
-  Firestore,
-  Query,
-  QuerySnapshot,
-  Transaction,
-} from 'firebase-admin/firestore';
+import { Firestore, Query, QuerySnapshot, Transaction } from 'firebase-admin/firestore';
 
 export const READS_HEADER = 'x-documents-read';
 
@@ -39,7 +33,8 @@ export function withReadCounts(functions: Record<string, unknown>): typeof funct
   // A single document's `get` goes through `getAll`.
   watch(Firestore.prototype, 'getAll');
   watch(Query.prototype, 'get');
-  watch(AggregateQuery.prototype, 'get');
+  // The Admin SDK doesn't export the class of a count.
+  watch(Object.getPrototypeOf(new Firestore().collection('any').count()), 'get');
   watch(Transaction.prototype, 'get');
   watch(Transaction.prototype, 'getAll');
   return Object.fromEntries(
