@@ -1,4 +1,5 @@
 import { seedArticles } from './articles';
+import { seedDiagnosis } from './diagnosis';
 import { seedExperts } from './experts';
 import { seedForum } from './forum';
 import { seedMarket } from './market';
@@ -15,6 +16,7 @@ export const SEEDERS: Record<string, Seeder> = {
   prices: seedPrices,
   articles: seedArticles,
   experts: seedExperts,
+  diagnosis: seedDiagnosis,
   npk: seedNpk,
   trace: seedTrace,
   market: seedMarket,

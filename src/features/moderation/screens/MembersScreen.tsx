@@ -23,6 +23,7 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>): ReactElem
   const renderRow = useCallback(
     (member: MemberCard) => (
       <Card
+        testID="member-row"
         onPress={() => {
           putValue(memberCard, member.id, member);
           navigation.navigate('Member', { userId: member.id });

@@ -1,0 +1,10 @@
+/** How the sample data's rows begin. All are the test logins' own, so no flow pushes them down a list. */
+export const SAMPLE = {
+  article: 'Nhận cọc bán lúa',
+  ownTopic: 'Vụ này sạ thưa',
+  question: 'Lúa OM18 được 35 ngày',
+  listing: 'Lúa tươi OM18 vụ đông xuân',
+  listingText: 'Ruộng 15 công',
+  batch: 'Gạo thơm ST25',
+  referred: 'Huỳnh Thị Bảy',
+};
