@@ -1,4 +1,3 @@
-import { generateKeyPairSync } from 'node:crypto';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 
@@ -14,17 +13,13 @@ import {
 } from '../../functions/src/clients';
 import { createClassifier } from '../../functions/src/diagnosis/classifier';
 import { LOOPBACK, PROJECT_ID } from '../ports';
+import { throwawayKey } from '../standIns/apple';
 import { folderBucket } from '../standIns/folderBucket';
 
 import type { Clock, Services } from '../../functions/src/core';
 import type { Ports } from '../ports';
 
 type Stack = { ports: Ports; dataDir: string; clock: Clock };
-
-function throwawayKey(): string {
-  const { privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
-  return privateKey.export({ type: 'pkcs8', format: 'pem' }).toString();
-}
 
 /** The real clients pointed at one stack's stand-ins, on the default Firebase app. */
 export function devServices({ ports, dataDir, clock }: Stack): Services {

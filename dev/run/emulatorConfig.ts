@@ -6,8 +6,9 @@ import { LOOPBACK } from '../ports';
 import { ROOT } from './layout';
 
 import type { Layout } from './layout';
+import type { Ports } from '../ports';
 
-function writeJson(file: string, value: object): void {
+export function writeJson(file: string, value: object): void {
   writeFileSync(file, `${JSON.stringify(value, null, 2)}\n`);
 }
 
@@ -26,23 +27,27 @@ function writeFunctionsFolder({ functionsDir }: Layout): void {
   });
 }
 
+/** The `emulators` part of a Firebase config. */
+export function emulatorsAt(ports: Ports): object {
+  return {
+    auth: onLoopback(ports.auth),
+    firestore: { ...onLoopback(ports.firestore), websocketPort: ports.firestoreSocket },
+    functions: onLoopback(ports.functions),
+    hub: onLoopback(ports.hub),
+    logging: onLoopback(ports.logging),
+    eventarc: onLoopback(ports.eventarc),
+    tasks: onLoopback(ports.tasks),
+    ui: { enabled: false },
+    // Each rules or functions test file works in a project of its own.
+    singleProjectMode: false,
+  };
+}
+
 export function writeEmulatorConfig(layout: Layout): void {
-  const { ports } = layout;
   writeFunctionsFolder(layout);
   writeJson(layout.configFile, {
     firestore: { rules: 'firestore.rules' },
     functions: { source: path.relative(ROOT, layout.functionsDir) },
-    emulators: {
-      auth: onLoopback(ports.auth),
-      firestore: { ...onLoopback(ports.firestore), websocketPort: ports.firestoreSocket },
-      functions: onLoopback(ports.functions),
-      hub: onLoopback(ports.hub),
-      logging: onLoopback(ports.logging),
-      eventarc: onLoopback(ports.eventarc),
-      tasks: onLoopback(ports.tasks),
-      ui: { enabled: false },
-      // Each rules or functions test file works in a project of its own.
-      singleProjectMode: false,
-    },
+    emulators: emulatorsAt(layout.ports),
   });
 }

@@ -1,6 +1,14 @@
+import { generateKeyPairSync } from 'node:crypto';
+
 import { json } from './route';
 
 import type { Log, Route } from './route';
+
+/** In the form of the .p8 file that Apple gives a team. */
+export function throwawayKey(): string {
+  const { privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
+  return privateKey.export({ type: 'pkcs8', format: 'pem' }).toString();
+}
 
 /** Apple's code exchange and revocation. GET lists the tokens revoked. */
 export function appleRoute(log: Log): Route {
