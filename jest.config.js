@@ -15,21 +15,33 @@ const ES_MODULES = [
 
 const shared = { modulePathIgnorePatterns: ['<rootDir>/.local/', '<rootDir>/build/'] };
 
+const reactNative = {
+  ...shared,
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver.js',
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup.js',
+    '<rootDir>/test/app/setup.js',
+  ],
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [`node_modules/(?!(${ES_MODULES.join('|')})/)`],
+};
+
 module.exports = {
   testTimeout: 120_000,
   projects: [
     {
-      ...shared,
+      ...reactNative,
       displayName: 'app',
-      preset: '@react-native/jest-preset',
       testMatch: ['<rootDir>/{src,deploy/app,dev/phone}/**/*.test.ts?(x)'],
-      resolver: 'react-native-reanimated/jest/resolver.js',
-      setupFiles: [
-        'react-native-gesture-handler/jestSetup.js',
-        '<rootDir>/test/app/setup.js',
+    },
+    {
+      ...reactNative,
+      displayName: 'hermes',
+      testMatch: [
+        '<rootDir>/{domain,src/i18n,src/features/articles/services,test/hermes}/**/*.test.ts',
       ],
-      transform: { '\\.mjs$': 'babel-jest' },
-      transformIgnorePatterns: [`node_modules/(?!(${ES_MODULES.join('|')})/)`],
+      setupFilesAfterEnv: ['<rootDir>/test/hermes/setup.js'],
     },
     {
       ...shared,
