@@ -15,7 +15,8 @@ export function HtmlView({
 }: HtmlViewProps): ReactElement {
   return (
     <WebView
-      aria-label={title}
+      // The WebView doesn't read `aria-label`.
+      accessibilityLabel={title}
       source={{ html }}
       javaScriptEnabled={false}
       domStorageEnabled={false}

@@ -41,8 +41,11 @@ export function createIdentity(clients: GoogleClients): Identity {
     },
     apple: Platform.OS === 'ios' ? apple : null,
     forget: async () => {
-      GoogleSignin.configure(clients);
-      await GoogleSignin.signOut();
+      // Signing out fails on a phone with no Google Play services.
+      if (GoogleSignin.hasPreviousSignIn()) {
+        GoogleSignin.configure(clients);
+        await GoogleSignin.signOut();
+      }
     },
   };
 }

@@ -25,6 +25,18 @@ test('the tap that starts the app is reported once, and a dismissal never', asyn
   expect(listener.mock.calls).toEqual([[{ topic: 't1' }]]);
 });
 
+test('a tap that comes before anyone listens is reported when someone does', async () => {
+  notifee.getInitialNotification.mockResolvedValue(null);
+  const notifier = createNotifier();
+  const [hear] = notifee.onForegroundEvent.mock.lastCall;
+  await hear({ type: 1, detail: { notification: { id: 'n1', data: { topic: 't1' } } } });
+
+  const listener = jest.fn();
+  notifier.onOpen(listener);
+  await new Promise(resolve => setTimeout(resolve));
+  expect(listener.mock.calls).toEqual([[{ topic: 't1' }]]);
+});
+
 test('a user’s words stay text in an Android notification', async () => {
   jest.replaceProperty(Platform, 'OS', 'android');
   await createNotifier().show({

@@ -23,9 +23,12 @@ export function createNotifier(): Notifier {
   const listeners = new Set<(data: Data) => void>();
   // The tap that starts the app can arrive both as an event and as the initial notification.
   const opened = new Set<string | undefined>();
+  // On iOS it arrives only as an event, before anyone listens.
+  let unheard: Notification | undefined;
 
   function open(notification: Notification | undefined): void {
-    if (notification && listeners.size > 0 && !opened.has(notification.id)) {
+    unheard = listeners.size === 0 ? notification : undefined;
+    if (notification && !unheard && !opened.has(notification.id)) {
       opened.add(notification.id);
       listeners.forEach(listener => listener((notification.data ?? {}) as Data));
     }
@@ -67,7 +70,9 @@ export function createNotifier(): Notifier {
     },
     onOpen: listener => {
       listeners.add(listener);
-      notifee.getInitialNotification().then(initial => open(initial?.notification));
+      notifee
+        .getInitialNotification()
+        .then(initial => open(unheard ?? initial?.notification));
       return () => listeners.delete(listener);
     },
   };
