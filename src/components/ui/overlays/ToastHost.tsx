@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
@@ -44,11 +45,13 @@ export function showToast(text: string, kind: ToastKind = 'success'): void {
 /** Mounted once, after the navigator. Toasts clear the tab bar or a pinned footer. */
 export function ToastHost(): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  // The library avoids only the iOS keyboard, and an edge-to-edge Android window doesn't shrink.
+  const keyboard = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   return (
     <Toast
       config={CONFIG}
       position="bottom"
-      bottomOffset={bottom + size.tabBar + space.xxl}
+      bottomOffset={Math.max(bottom, keyboard) + size.tabBar + space.xxl}
     />
   );
 }
