@@ -12,7 +12,8 @@ const secrets = SECRET_NAMES.map(name => defineSecret(name));
 const params = [...SETTING_NAMES.map(name => defineString(name)), ...secrets];
 
 // The ceiling on instances bounds what a flood can cost.
-setGlobalOptions({ secrets, maxInstances: 10 });
+// The default 256 MiB leaves too little, beside the SDKs, for an instance's 80 requests.
+setGlobalOptions({ secrets, maxInstances: 10, memory: '512MiB' });
 
 const app = initializeApp();
 let services: Services;
