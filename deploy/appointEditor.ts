@@ -1,10 +1,9 @@
-import { parseArgs } from 'node:util';
-
-import { initializeApp } from 'firebase-admin/app';
-import { getAuth } from 'firebase-admin/auth';
-import { getFirestore } from 'firebase-admin/firestore';
-
 import { changeRole, ownerOf, readCard } from '../functions/src/moderation';
+
+import { openProject } from './script/openProject';
+import { runScript } from './script/runScript';
+
+import type { Given } from './script/runScript';
 
 const USAGE = `Usage: npm run -s editor -- WHO --project ID [--revoke]
 
@@ -13,30 +12,14 @@ WHO is their phone number, or the referral code in their left menu.
 
   --revoke  take the role away instead`;
 
-async function run(): Promise<string> {
-  const { values, positionals } = parseArgs({
-    allowPositionals: true,
-    options: {
-      project: { type: 'string' },
-      revoke: { type: 'boolean', default: false },
-      help: { type: 'boolean', short: 'h' },
-    },
-  });
-  const { project: projectId, revoke, help } = values;
+async function run({ words, project, has }: Given): Promise<string> {
+  const revoke = has('revoke');
   // A phone number is often typed in groups.
-  const who = positionals.join(' ');
-  if (help) {
-    return USAGE;
-  }
-  if (!who || !projectId) {
+  const who = words.join(' ');
+  if (!who || !project) {
     throw new Error(USAGE);
   }
-  const app = initializeApp({ projectId });
-  const services = {
-    db: getFirestore(app),
-    auth: getAuth(app),
-    clock: { now: Date.now },
-  };
+  const services = openProject(project);
   const userId = await ownerOf(services, who);
   const member = userId && (await readCard(services, userId));
   if (!member) {
@@ -56,10 +39,7 @@ async function run(): Promise<string> {
     editor: null,
   });
   // Quoted, so that a name can't carry control codes to the terminal.
-  return `${JSON.stringify(member.displayName)} (${member.referralCode}) is ${revoke ? 'not ' : ''}an editor of ${projectId}.`;
+  return `${JSON.stringify(member.displayName)} (${member.referralCode}) is ${revoke ? 'not ' : ''}an editor of ${project}.`;
 }
 
-run().then(console.log, (error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+runScript({ usage: USAGE, flags: ['revoke'], run });

@@ -1,10 +1,12 @@
 import { resolve } from 'node:path';
-import { parseArgs } from 'node:util';
 
 import { recordId, seriesIdOf } from '@duocmua/domain/prices';
 
 import { inWords } from './prices/messages';
 import { readRecords } from './prices/readRecords';
+import { runScript } from './script/runScript';
+
+import type { Given } from './script/runScript';
 
 const USAGE = `Usage: npm run -s prices:import -- FILE [--publish --project ID [--confirm]]
 
@@ -14,25 +16,14 @@ and prints one JSON record a line.
   --publish --project ID  publish to that Firebase project instead of printing
   --confirm               accept new items, jumps over 30% and changes to published prices`;
 
-async function run(): Promise<string> {
-  const { values, positionals } = parseArgs({
-    allowPositionals: true,
-    options: {
-      publish: { type: 'boolean', default: false },
-      project: { type: 'string' },
-      confirm: { type: 'boolean', default: false },
-      help: { type: 'boolean', short: 'h' },
-    },
-  });
-  const { publish, project, confirm, help } = values;
-  if (help) {
-    return USAGE;
-  }
-  if (positionals.length !== 1 || publish !== Boolean(project) || (confirm && !publish)) {
+async function run({ words, project, has }: Given): Promise<string> {
+  const publish = has('publish');
+  const confirm = has('confirm');
+  if (words.length !== 1 || publish !== Boolean(project) || (confirm && !publish)) {
     throw new Error(USAGE);
   }
   // npm runs a script in the package's folder, wherever it was typed.
-  const file = resolve(process.env.INIT_CWD ?? '', positionals[0]);
+  const file = resolve(process.env.INIT_CWD ?? '', words[0]);
   const records = readRecords(file);
   if (project) {
     const { publishFile } = await import('./prices/publishFile');
@@ -45,7 +36,4 @@ async function run(): Promise<string> {
     .join('\n');
 }
 
-run().then(console.log, (error: Error) => {
-  console.error(inWords(error.message));
-  process.exitCode = 1;
-});
+runScript({ usage: USAGE, flags: ['publish', 'confirm'], run, inWords });

@@ -1,7 +1,5 @@
-import { initializeApp } from 'firebase-admin/app';
-import { getFirestore } from 'firebase-admin/firestore';
-
 import { publishRecords, readBoardRows, reviewRecords } from '../../functions/src/prices';
+import { openProject } from '../script/openProject';
 
 import { concernLine } from './messages';
 import { readRecords } from './readRecords';
@@ -12,10 +10,7 @@ export async function publishFile(
   projectId: string,
   isConfirmed: boolean,
 ): Promise<string> {
-  const store = {
-    db: getFirestore(initializeApp({ projectId })),
-    clock: { now: Date.now },
-  };
+  const store = openProject(projectId);
   const records = readRecords(file, await readBoardRows(store.db));
   const { changes, concerns } = await reviewRecords(store, records);
   const confirmed = isConfirmed ? concerns.map(({ id }) => id) : [];
