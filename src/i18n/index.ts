@@ -1,5 +1,5 @@
 export { i18n } from './i18n';
-export type { TranslationKey } from './types';
+export type { TextKey } from './types';
 export { useFailureText, useFaultText } from './useFaultText';
 export { useFormat } from './useFormat';
 export type { Format } from './useFormat';

@@ -7,7 +7,7 @@ declare module 'i18next' {
   }
 }
 
-export type TranslationKey = ParseKeys;
+export type TextKey = ParseKeys;
 
 type Singular<Key> = Key extends `${infer Stem}_other` ? `${Stem}_one` : never;
 

@@ -1,4 +1,4 @@
-import type { TranslationKey } from '@/i18n';
+import type { TextKey } from '@/i18n';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ComponentType } from 'react';
@@ -21,9 +21,9 @@ export type TabName = 'Home' | 'Forum' | 'Prices' | 'News' | 'Market';
 /** Who may open a screen, and what anyone else sees in its place. */
 export type Gate = {
   needs: 'member' | 'expert' | 'editor';
-  title: TranslationKey;
+  title: TextKey;
   /** What signing in gives a guest here. */
-  reason?: TranslationKey;
+  reason?: TextKey;
 };
 
 /** `work` is what a role brings; `editor` is listed inside Editor tools. */
@@ -38,12 +38,12 @@ export type ScreenEntry<Props> = {
   tab?: TabName;
   gate?: Gate;
   /** Lists it in the left menu, or in Editor tools. */
-  menu?: { section: MenuSection; label: TranslationKey; icon: LucideIcon };
+  menu?: { section: MenuSection; label: TextKey; icon: LucideIcon };
 };
 
 /** What a feature adds to the app. */
 export type AppFeature<FeatureRoutes> = {
-  screens: { [Name in keyof FeatureRoutes & RouteName]?: ScreenEntry<ScreenProps<Name>> };
+  screens: { [Name in keyof FeatureRoutes & RouteName]: ScreenEntry<ScreenProps<Name>> };
   /** Draws nothing, and is mounted while a member is signed in: a queue's sender, say. */
   worker?(): ComponentType;
 };
