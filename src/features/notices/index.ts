@@ -1,1 +1,2 @@
 export { useItemNotices } from './hooks/useItemNotices';
+export { useOnNotice } from './hooks/useOnNotice';

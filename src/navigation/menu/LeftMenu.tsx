@@ -2,7 +2,7 @@ import { useDrawerStatus } from '@react-navigation/drawer';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Column, LanguageSwitch, Page } from '@/components/ui';
+import { Column, LanguageChoice, Page } from '@/components/ui';
 import { AccountPanel, MenuHeader } from '@/features/account';
 
 import { MenuGroup } from './MenuGroup';
@@ -36,7 +36,7 @@ export function LeftMenu(): ReactElement | null {
         <MenuGroup section="mine" title={t('shell.menu.mine')} />
         <MenuGroup section="account" title={t('shell.menu.account')} />
         <MenuGroup section="about" title={t('shell.menu.about')} />
-        <LanguageSwitch />
+        <LanguageChoice />
       </Page>
     </Column>
   );

@@ -1,4 +1,5 @@
 import { useList, useRead } from '@/api';
+import { wholeList } from '@/components/ui';
 import { useMemberId } from '@/features/session';
 
 import { bookmarkedSource } from '../services/bookmarks';
@@ -13,13 +14,6 @@ import type { Page } from '@/api';
 import type { ListState, ReadState } from '@/types/loading';
 import type { Headline, Teaser } from '@duocmua/domain/articles';
 import type { CropId } from '@duocmua/domain/crops';
-
-const ONE_PAGE = {
-  hasMore: false,
-  isLoadingMore: false,
-  moreFailure: null,
-  loadMore(): void {},
-};
 
 export function useNews(): ListState<Headline> {
   return useList(newsSource, null);
@@ -39,5 +33,5 @@ export function useOwnHeadlines(): ListState<Headline> {
 
 export function useBookmarked(): ListState<Teaser> {
   const { data, ...status } = useRead(bookmarkedSource, null, { skip: !useMemberId() });
-  return { ...status, ...ONE_PAGE, rows: data ?? [] };
+  return wholeList(status, data ?? []);
 }

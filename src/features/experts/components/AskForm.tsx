@@ -13,7 +13,7 @@ import { askQuestion, askSchema } from '../services/askQuestion';
 import { isAttached } from '../services/diagnosedPhotos';
 import { questionDraft } from '../services/draftNames';
 
-import { DiagnosisNote } from './DiagnosisNote';
+import { AttachedDiagnosis } from './AttachedDiagnosis';
 
 import type { DiagnosedPhoto } from '../services/diagnosedPhotos';
 import type { ReactElement } from 'react';
@@ -57,7 +57,7 @@ export function AskForm({ diagnosed }: { diagnosed?: DiagnosedPhoto }): ReactEle
           optional
         />
         {diagnosed && isAttached(diagnosed, photos) && (
-          <DiagnosisNote summary={diagnosed.summary} />
+          <AttachedDiagnosis summary={diagnosed.summary} />
         )}
         <Meta icon={Lock} text={t('experts.private')} />
       </Column>

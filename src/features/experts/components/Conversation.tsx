@@ -10,6 +10,7 @@ import {
   Note,
   PagedList,
   SectionTitle,
+  wholeList,
 } from '@/components/ui';
 import { useMember } from '@/features/session';
 
@@ -61,7 +62,7 @@ export function Conversation({ question, followUps }: Props): ReactElement {
     >
       <PagedList
         ref={list}
-        state={{ ...followUps, hasMore: false, moreFailure: null }}
+        state={wholeList(followUps, followUps.rows)}
         renderRow={renderRow}
         skeleton={{ count: 1 }}
         empty={null}

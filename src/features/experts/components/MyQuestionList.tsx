@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useLocal } from '@/api';
 import { Guidance, InviteCard, PagedList } from '@/components/ui';
+import { useOnNotice } from '@/features/notices';
 import { useAppNavigation } from '@/features/shell';
 
-import { useOnNotice } from '../hooks/useOnNotice';
 import { diagnosedPhotos } from '../services/diagnosedPhotos';
 
 import { QuestionRow } from './QuestionRow';

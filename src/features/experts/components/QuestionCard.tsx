@@ -5,7 +5,7 @@ import { PhotoGallery } from '@/features/photos';
 import { useMemberId } from '@/features/session';
 import { useFormat } from '@/i18n';
 
-import { DiagnosisNote } from './DiagnosisNote';
+import { AttachedDiagnosis } from './AttachedDiagnosis';
 import { StatePill } from './StatePill';
 
 import type { Question } from '@duocmua/domain/experts';
@@ -32,7 +32,7 @@ export function QuestionCard({ question }: { question: Question }): ReactElement
       </Row>
       <Text selectable>{question.text}</Text>
       <PhotoGallery urls={question.photoUrls} small={isAsker} />
-      {question.diagnosis && <DiagnosisNote summary={question.diagnosis} />}
+      {question.diagnosis && <AttachedDiagnosis summary={question.diagnosis} />}
     </Card>
   );
 }

@@ -1,13 +1,11 @@
 import { useMemo } from 'react';
 
 import { useList, useRead } from '@/api';
-import { useItemNotices } from '@/features/notices';
+import { useItemNotices, useOnNotice } from '@/features/notices';
 import { useMember } from '@/features/session';
 import { useStableCallback } from '@/hooks/useStableCallback';
 
 import { followUpsOf, questionById } from '../services/sources';
-
-import { useOnNotice } from './useOnNotice';
 
 import type { ListState, ReadState } from '@/types/loading';
 import type { FollowUp, Question } from '@duocmua/domain/experts';

@@ -2,7 +2,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FixedPage, Guidance, PagedList, SectionTitle } from '@/components/ui';
+import { FixedPage, Guidance, PagedList, SectionTitle, wholeList } from '@/components/ui';
 import { useShowLastRow } from '@/hooks/useShowLastRow';
 
 import { useReplyCount } from '../hooks/useReplyCount';
@@ -24,9 +24,6 @@ type Props = Pick<LoadStatus, 'failure' | 'refresh'> & {
 };
 
 type Row = Replies['rows'][number];
-
-// Earlier replies load from a button above them, not on reaching the end.
-const NO_PAGING = { hasMore: false, moreFailure: null };
 
 const renderRow = (reply: Row): ReactElement =>
   'stage' in reply ? <QueuedReplyCard reply={reply} /> : <ReplyCard reply={reply} />;
@@ -66,7 +63,8 @@ export function Conversation({ topic, replies, ...status }: Props): ReactElement
     <FixedPage footer={isOpen && <ReplyBox topicId={topic.id} onQueued={showLastRow} />}>
       <PagedList
         ref={list}
-        state={{ ...listed, ...NO_PAGING, ...status, rows }}
+        // Earlier replies load from a button above them, not on reaching the end.
+        state={wholeList({ ...listed, ...status }, rows)}
         renderRow={renderRow}
         skeleton={{ count: 2 }}
         header={header}

@@ -14,7 +14,7 @@ import { useFormat } from '@/i18n';
 import { NoticeRow } from '../components/NoticeRow';
 import { useOpenNotice } from '../hooks/useOpenNotice';
 import { usePermissionOffer } from '../hooks/usePermissionOffer';
-import { inbox, markRead } from '../services/inbox';
+import { inbox, markNoticesRead } from '../services/inbox';
 
 import type { ScreenProps } from '@/types/routes';
 import type { Notice } from '@duocmua/domain/notices';
@@ -27,7 +27,7 @@ export function NoticesScreen({ navigation }: ScreenProps<'Notices'>): ReactElem
   const open = useOpenNotice();
   const offer = usePermissionOffer();
   const canReadAll = useMember().unreadNotices > 0 && list.rows.length > 0;
-  const readAll = useToastAction(() => markRead({ upTo: list.rows[0].createdAt }));
+  const readAll = useToastAction(() => markNoticesRead({ upTo: list.rows[0].createdAt }));
 
   const renderRow = useCallback(
     // The second tap of a double tap finds the inbox already covered.

@@ -25,7 +25,7 @@ export const inbox = defineSource({
     fetchPage<Notice>(noticesOf(currentMember().id), cursor),
 });
 
-export async function markRead(
+export async function markNoticesRead(
   which: { targetId: string } | { upTo: number },
 ): Promise<void> {
   await callWrite<MarkNoticesRead>('markNoticesRead', which);

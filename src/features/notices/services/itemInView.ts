@@ -2,7 +2,7 @@ import { AppState } from 'react-native';
 
 import { onWake, watchRows } from '@/api';
 
-import { markRead, noticesOf } from './inbox';
+import { markNoticesRead, noticesOf } from './inbox';
 
 import type { Unsubscribe } from '@/device';
 import type { Notice } from '@duocmua/domain/notices';
@@ -32,7 +32,7 @@ export function keepRead(uid: string, targetId: string): Unsubscribe {
   function mark(): void {
     if (hasUnread && isInView(targetId)) {
       // What stays unread is tried again on waking, and can be cleared from the inbox.
-      markRead({ targetId }).catch(() => undefined);
+      markNoticesRead({ targetId }).catch(() => undefined);
     }
   }
   const stopWatching = watchRows<Notice>(

@@ -13,11 +13,11 @@ import {
   SearchBar,
   Tabs,
   Text,
+  wholeList,
 } from '@/components/ui';
 
 import { useCategoryOptions } from '../hooks/useCategoryOptions';
 import { boardSource } from '../services/sources';
-import { wholeList } from '../services/wholeList';
 
 import { BoardRow } from './BoardRow';
 

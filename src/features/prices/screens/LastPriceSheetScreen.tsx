@@ -15,6 +15,7 @@ import {
   Note,
   PagedList,
   useRegionOptions,
+  wholeList,
 } from '@/components/ui';
 import { RestoredNote, SendStatus } from '@/features/forms';
 import { useFormat } from '@/i18n';
@@ -24,7 +25,6 @@ import { SheetCell } from '../components/editor/SheetCell';
 import { useTablePublishing } from '../hooks/useTablePublishing';
 import { everyRowSource } from '../services/sources';
 import { today } from '../services/today';
-import { wholeList } from '../services/wholeList';
 
 import type { RegionCode } from '@duocmua/domain/places';
 import type { PriceRow } from '@duocmua/domain/prices';

@@ -4,10 +4,17 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, FixedPage, Note, PagedList, Text } from '@/components/ui';
+import {
+  Button,
+  FixedPage,
+  IN_HAND,
+  Note,
+  PagedList,
+  Text,
+  wholeList,
+} from '@/components/ui';
 import { useFaultText, useFormat, useLanguage } from '@/i18n';
 
-import { IN_HAND, wholeList } from '../../services/wholeList';
 import { rowStyles } from '../rowStyles';
 
 import type { TableFault } from '@duocmua/domain/priceTables';

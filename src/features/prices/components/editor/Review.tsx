@@ -2,10 +2,17 @@ import { PRICE_LIMITS } from '@duocmua/domain/prices';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, CheckRow, Column, FixedPage, Note, PagedList } from '@/components/ui';
+import {
+  Button,
+  CheckRow,
+  Column,
+  FixedPage,
+  IN_HAND,
+  Note,
+  PagedList,
+  wholeList,
+} from '@/components/ui';
 import { SendStatus } from '@/features/forms';
-
-import { IN_HAND, wholeList } from '../../services/wholeList';
 
 import { ReviewRow } from './ReviewRow';
 

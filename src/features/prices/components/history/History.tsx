@@ -2,11 +2,10 @@ import { historyRows, latestRow } from '@duocmua/domain/prices';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OptionSheet, PagedList } from '@/components/ui';
+import { OptionSheet, PagedList, wholeList } from '@/components/ui';
 import { useHasRole } from '@/features/session';
 
 import { useRecordMenu } from '../../hooks/useRecordMenu';
-import { wholeList } from '../../services/wholeList';
 
 import { ChartCard } from './ChartCard';
 import { LatestCard } from './LatestCard';

@@ -11,7 +11,7 @@ import { Text } from '../basics/Text';
 import type { ReactElement } from 'react';
 
 /** Each language is named in itself, so that anyone can find their way back. */
-export function LanguageSwitch(): ReactElement {
+export function LanguageChoice(): ReactElement {
   const { t, i18n } = useTranslation();
   const current = useLanguage();
   return (

@@ -1,6 +1,6 @@
 import type { ListState, LoadStatus } from '@/types/loading';
 
-/** Rows that all came in one read, as a list with no further page. */
+/** These rows as a list that loads nothing more at its end. */
 export function wholeList<Row>(status: LoadStatus, rows: Row[]): ListState<Row> {
   return {
     ...status,

@@ -7,7 +7,7 @@ import { useFormat, useLanguage } from '@/i18n';
 import type { DiagnosisSummary } from '@duocmua/domain/diagnosis';
 import type { ReactElement } from 'react';
 
-export function DiagnosisNote({
+export function AttachedDiagnosis({
   summary: { crop, doubt, results },
 }: {
   summary: DiagnosisSummary;
