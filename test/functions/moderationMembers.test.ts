@@ -1,10 +1,8 @@
-import { execFile } from 'node:child_process';
-import { promisify } from 'node:util';
-
 import { DAY_MS } from '@duocmua/domain/dates';
 import { blockId } from '@duocmua/domain/moderation';
 import { formatPhone } from '@duocmua/domain/signIn';
 
+import { operatorScript } from '../support/operatorScript';
 import { testPhoto } from '../support/photo';
 import { setUpServer } from '../support/server';
 
@@ -183,19 +181,7 @@ test('the account lists a block, and an event that comes late does not undo an u
 });
 
 test("the operator's script appoints and dismisses an editor", async () => {
-  const script = (...args) =>
-    promisify(execFile)(
-      process.execPath,
-      [
-        '--import',
-        'tsx',
-        'deploy/appointEditor.ts',
-        ...args,
-        '--project',
-        server.auth.app.options.projectId,
-      ],
-      { env: process.env },
-    );
+  const script = operatorScript('appointEditor', server.db.projectId);
   const { stdout } = await script(...formatPhone(lan.phone).split(' '));
   expect(stdout).toContain(`"Đặng Thị Lan" (${lan.referralCode}) is an editor`);
   expect(await claims(lan)).toEqual(['farmer', 'editor']);

@@ -12,12 +12,11 @@ import {
   where,
 } from 'firebase/firestore';
 
-import { EVERYONE, setUpRules } from '../support/rules';
+import { ANY_OWNER, EVERYONE, setUpRules, THEMSELVES } from '../support/rules';
 
 const rules = setUpRules();
 const LAST_YEAR = Timestamp.fromMillis(Date.UTC(2026, 0, 8));
 // A ban or a pause stops writing, not reading.
-const AUTHOR = ['owner', 'banned', 'paused'];
 
 const draft = owner => ({
   ...filingOf({ kind: 'technique', crop: 'coffee' }),
@@ -46,8 +45,8 @@ rules.table('articles, drafted', {
   }),
   list: owner => [where('authorId', '==', owner.id), limit(20)],
   allow: {
-    get: AUTHOR,
-    list: AUTHOR,
+    get: ANY_OWNER,
+    list: ANY_OWNER,
     create: ['owner'],
     update: ['owner'],
     delete: ['owner'],
@@ -81,7 +80,7 @@ rules.table('articleBodies of a draft', {
   ownerRole: 'editor',
   given: owner => ({ 'articles/drafted': draft(owner) }),
   doc: body,
-  allow: { get: AUTHOR, create: ['owner'], update: ['owner'] },
+  allow: { get: ANY_OWNER, create: ['owner'], update: ['owner'] },
   forged: [{ authorId: 'other' }],
   lengths: {
     bodyMarkdown: ARTICLE_LIMITS.bodyMarkdown,
@@ -106,8 +105,8 @@ rules.table('bookmarks', {
   doc: owner => ({ userId: owner.id, articleId: 'out', createdAt: serverTimestamp() }),
   list: owner => [where('userId', '==', owner.id), limit(ARTICLE_LIMITS.bookmarks)],
   allow: {
-    get: [...AUTHOR, 'deleted'],
-    list: [...AUTHOR, 'deleted'],
+    get: THEMSELVES,
+    list: THEMSELVES,
     create: ['owner'],
     update: ['owner'],
     delete: ['owner'],

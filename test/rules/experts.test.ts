@@ -14,7 +14,7 @@ import {
 
 import { storedFields } from '../../functions/src/experts/store';
 import { questionWith } from '../support/questions';
-import { setUpRules } from '../support/rules';
+import { ANY_OWNER, setUpRules, THEMSELVES } from '../support/rules';
 import { uniqueId } from '../support/unique';
 
 const rules = setUpRules();
@@ -59,8 +59,8 @@ rules.table('diagnoses', {
     orderBy('createdAt', 'desc'),
   ],
   allow: {
-    get: ['owner', 'banned', 'paused', 'deleted'],
-    list: ['owner', 'banned', 'paused', 'deleted'],
+    get: THEMSELVES,
+    list: THEMSELVES,
     delete: ['owner'],
   },
 });
@@ -69,7 +69,7 @@ rules.table('questions', {
   doc: question,
   change: () => ({ state: 'closed' }),
   list: owner => [where('askerId', '==', owner.id)],
-  allow: { get: READERS, list: ['owner', 'banned', 'paused'], create: ['owner'] },
+  allow: { get: READERS, list: ANY_OWNER, create: ['owner'] },
   forged: [
     { askerId: 'other' },
     { askerName: 'Người khác' },

@@ -2,12 +2,11 @@ import { FORUM_LIMITS, likePath } from '@duocmua/domain/forum';
 import { limit, serverTimestamp, where } from 'firebase/firestore';
 
 import { replyBy, topicBy } from '../support/forum';
-import { setUpRules, SIGNED_IN } from '../support/rules';
+import { ANY_OWNER, setUpRules, SIGNED_IN } from '../support/rules';
 
 const rules = setUpRules();
 
 const MEMBERS = SIGNED_IN.filter(person => person !== 'deleted');
-const ANY_OWNER: typeof MEMBERS = ['owner', 'banned', 'paused'];
 
 const now = { createdAt: serverTimestamp() };
 const photo = position => `https://photos.example/${position}.jpg`;

@@ -11,12 +11,11 @@ import {
 
 import { listingBy, messageFrom, OFFER, threadOf } from '../support/market';
 import { newMember } from '../support/members';
-import { setUpRules, SIGNED_IN } from '../support/rules';
+import { ANY_OWNER, setUpRules, SIGNED_IN } from '../support/rules';
 import { uniqueId } from '../support/unique';
 
 const rules = setUpRules();
 const partner = newMember();
-const PARTY = ['owner', 'banned', 'paused'];
 
 const passes = request =>
   request.then(
@@ -61,14 +60,14 @@ for (const field of ['memberIds', 'unreadIds']) {
     path: (_owner, id) => `threads/${id}`,
     doc: owner => threadOf(partner, owner, { unreadIds: [owner.id] }),
     list: owner => [where(field, 'array-contains', owner.id)],
-    allow: { get: PARTY, list: PARTY },
+    allow: { get: ANY_OWNER, list: ANY_OWNER },
   });
 }
 
 rules.table('threads/t/messages', {
   given: owner => ({ 'threads/t': threadOf(owner, partner) }),
   doc: owner => messageFrom(owner, partner, serverTimestamp()),
-  allow: { get: PARTY, list: PARTY, create: ['owner'] },
+  allow: { get: ANY_OWNER, list: ANY_OWNER, create: ['owner'] },
   forged: [
     { fromId: partner.id },
     { toId: 'stranger' },

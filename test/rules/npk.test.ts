@@ -6,18 +6,17 @@ import {
 } from '@duocmua/domain/npk';
 import { orderBy, serverTimestamp, where } from 'firebase/firestore';
 
-import { setUpRules } from '../support/rules';
+import { setUpRules, THEMSELVES } from '../support/rules';
 
 const mix = toStored(
   solveMix({ target: { n: 16, p: 16, k: 8 }, totalKg: 1, inputs: BUILT_IN_FERTILIZERS }),
 );
 const [portion] = mix.inputs;
-const owners = ['owner', 'banned', 'paused', 'deleted'];
 
 setUpRules().table('mixes', {
   doc: owner => ({ ...mix, userId: owner.id, createdAt: serverTimestamp() }),
   list: owner => [where('userId', '==', owner.id), orderBy('createdAt', 'desc')],
-  allow: { get: owners, list: owners, create: ['owner'], delete: ['owner'] },
+  allow: { get: THEMSELVES, list: THEMSELVES, create: ['owner'], delete: ['owner'] },
   forged: [
     { userId: 'other' },
     { createdAt: new Date(0) },

@@ -1,11 +1,10 @@
 import { assertFails } from '@firebase/rules-unit-testing';
 import { collection, getDocs, orderBy, query, where } from 'firebase/firestore';
 
-import { setUpRules } from '../support/rules';
+import { setUpRules, THEMSELVES } from '../support/rules';
 import { RICE } from '../support/trace';
 
 const rules = setUpRules();
-const owners = ['owner', 'banned', 'paused', 'deleted'];
 
 rules.table('batches', {
   doc: owner => ({
@@ -15,7 +14,7 @@ rules.table('batches', {
     createdAt: new Date(),
   }),
   list: owner => [where('producerId', '==', owner.id), orderBy('createdAt', 'desc')],
-  allow: { get: owners, list: owners },
+  allow: { get: THEMSELVES, list: THEMSELVES },
 });
 
 rules.table('events', {

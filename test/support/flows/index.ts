@@ -4,4 +4,4 @@ export { testPhoto } from '../photo';
 export { unique, uniqueId, uniquePhone } from '../unique';
 
 export { test } from './fixtures';
-export { runJob, sentMail, smsCode } from './standIns';
+export { runJob, smsCode } from './standIns';

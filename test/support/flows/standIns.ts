@@ -4,7 +4,6 @@ import { LOOPBACK } from '../../../dev/ports';
 import { runJobs } from '../../../dev/run/functionsClient';
 import { layout, ports } from '../stack';
 
-import type { ReceivedMail } from '../../../dev/standIns/mail';
 import type { SentSms } from '../../../dev/standIns/sms';
 
 async function listOf<T>(route: string): Promise<T[]> {
@@ -17,10 +16,6 @@ export async function smsCode(phone: string, count = 1): Promise<string> {
     (await listOf<SentSms>('/sms')).filter(({ to }) => to === phone)[count - 1]?.code;
   await expect.poll(read, `SMS ${count} to ${phone}`).toBeDefined();
   return (await read())!;
-}
-
-export function sentMail(): Promise<ReceivedMail[]> {
-  return listOf('/mail');
 }
 
 export function revokedAtApple(): Promise<string[]> {

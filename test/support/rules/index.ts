@@ -1,3 +1,3 @@
 export { storedAccount } from '../../../dev/seed/accounts';
-export { EVERYONE, SIGNED_IN } from './people';
+export { ANY_OWNER, EVERYONE, SIGNED_IN, THEMSELVES } from './people';
 export { setUpRules } from './setUpRules';

@@ -17,6 +17,12 @@ export const EVERYONE = ['guest', ...SIGNED_IN] as const;
 
 export type Person = (typeof EVERYONE)[number];
 
+/** The owner in every standing, which a rule that checks only the uid lets in. */
+export const THEMSELVES: Person[] = ['owner', 'banned', 'paused', 'deleted'];
+
+/** The owner while the account exists. */
+export const ANY_OWNER: Person[] = ['owner', 'banned', 'paused'];
+
 export type Scene = {
   /** Who the token says is asking. */
   caller: Member | null;

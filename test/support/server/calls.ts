@@ -4,7 +4,7 @@ import type { Role } from '@duocmua/domain/accounts';
 import type { CallableFunction, CallableRequest } from 'firebase-functions/https';
 
 /** Whose token the call carries; null for a guest. */
-export type Caller = { id: string; roles?: Role[] } | null;
+type Caller = { id: string; roles?: Role[] } | null;
 
 export type CallArguments = [data?: unknown, caller?: Caller, origin?: { ip?: string }];
 
