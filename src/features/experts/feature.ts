@@ -21,41 +21,42 @@ declare module '@/types/routes' {
   interface Routes extends ExpertsRoutes {}
 }
 
-const MEMBERS: Gate = {
+const tab = 'Forum';
+const gate: Gate = {
   needs: 'member',
   title: 'experts.ask',
   reason: 'experts.signInReason',
 };
-const EXPERTS: Gate = { needs: 'expert', title: 'experts.inbox.title' };
+const expertGate: Gate = { needs: 'expert', title: 'experts.inbox.title' };
 
 export const experts: AppFeature<ExpertsRoutes> = {
   screens: {
-    Ask: { screen: () => AskScreen, path: 'ask', tab: 'Forum', gate: MEMBERS },
+    Ask: { screen: () => AskScreen, path: 'ask', tab, gate },
     MyQuestions: {
       screen: () => MyQuestionsScreen,
       path: 'questions',
-      tab: 'Forum',
-      gate: MEMBERS,
+      tab,
+      gate,
       menu: { section: 'mine', label: 'experts.myQuestions', icon: Asking },
     },
     Question: {
       screen: () => QuestionScreen,
       path: 'questions/:questionId',
-      tab: 'Forum',
-      gate: MEMBERS,
+      tab,
+      gate,
     },
     Inbox: {
       screen: () => InboxScreen,
       path: 'inbox',
-      tab: 'Forum',
-      gate: EXPERTS,
+      tab,
+      gate: expertGate,
       menu: { section: 'work', label: 'experts.inbox.title', icon: Inbox },
     },
     Answer: {
       screen: () => AnswerScreen,
       path: 'questions/:questionId/answer',
-      tab: 'Forum',
-      gate: EXPERTS,
+      tab,
+      gate: expertGate,
     },
   },
 };

@@ -20,27 +20,29 @@ declare module '@/types/routes' {
   interface Routes extends MarketRoutes {}
 }
 
+const tab = 'Market';
 const gate: Gate = {
   needs: 'member',
   title: 'market.name',
   reason: 'market.signInReason',
 };
-const inMarket = { tab: 'Market', gate } as const;
 
 export const market: AppFeature<MarketRoutes> = {
   screens: {
-    Market: { ...inMarket, screen: () => MarketScreen, path: 'market' },
-    Listing: { ...inMarket, screen: () => ListingScreen, path: 'listings/:listingId' },
-    NewListing: { ...inMarket, screen: () => NewListingScreen, path: 'market/new' },
+    Market: { screen: () => MarketScreen, path: 'market', tab, gate },
+    Listing: { screen: () => ListingScreen, path: 'listings/:listingId', tab, gate },
+    NewListing: { screen: () => NewListingScreen, path: 'market/new', tab, gate },
     EditListing: {
-      ...inMarket,
       screen: () => EditListingScreen,
       path: 'listings/:listingId/edit',
+      tab,
+      gate,
     },
     MyListings: {
-      ...inMarket,
       screen: () => MyListingsScreen,
       path: 'market/mine',
+      tab,
+      gate,
       menu: { section: 'mine', label: 'market.mine', icon: Tags },
     },
   },

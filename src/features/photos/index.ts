@@ -1,11 +1,9 @@
-export { AddPhotoButton } from './components/AddPhotoButton';
 export { DraftImage } from './components/DraftImage';
 export { PhotoButtons } from './components/PhotoButtons';
+export { PhotoComposer } from './components/PhotoComposer';
 export { PhotoField } from './components/PhotoField';
 export { PhotoGallery } from './components/PhotoGallery';
 export { PhotoSourceSheet } from './components/PhotoSourceSheet';
-export { PhotoStrip } from './components/PhotoStrip';
-export { PhotoViewer } from './components/PhotoViewer';
 export { PickerRemarks } from './components/PickerRemarks';
 export { useAttachedPhotos } from './hooks/useAttachedPhotos';
 export { usePhotoPicker } from './hooks/usePhotoPicker';

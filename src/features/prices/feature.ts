@@ -25,39 +25,41 @@ declare module '@/types/routes' {
   interface Routes extends PricesRoutes {}
 }
 
+const tab = 'Prices';
+
 export const prices: AppFeature<PricesRoutes> = {
   screens: {
     Prices: { screen: () => PricesScreen, path: 'prices' },
     PriceHistory: {
       screen: () => PriceHistoryScreen,
       path: 'prices/:seriesId',
-      tab: 'Prices',
+      tab,
     },
     PriceTable: {
       screen: () => PriceTableScreen,
       path: 'editor/prices',
-      tab: 'Prices',
+      tab,
       gate: { needs: 'editor', title: 'prices.table.title' },
       menu: { section: 'editor', label: 'prices.table.title', icon: ClipboardPaste },
     },
     LastPriceSheet: {
       screen: () => LastPriceSheetScreen,
       path: 'editor/prices/last',
-      tab: 'Prices',
+      tab,
       gate: { needs: 'editor', title: 'prices.sheet.title' },
       menu: { section: 'editor', label: 'prices.sheet.open', icon: Table },
     },
     NewPrice: {
       screen: () => NewPriceScreen,
       path: 'editor/prices/new',
-      tab: 'Prices',
+      tab,
       gate: { needs: 'editor', title: 'prices.form.title' },
       menu: { section: 'editor', label: 'prices.form.title', icon: Tag },
     },
     CorrectPrice: {
       screen: () => CorrectPriceScreen,
       path: 'editor/prices/:seriesId/:recordedOn',
-      tab: 'Prices',
+      tab,
       gate: { needs: 'editor', title: 'prices.form.correctTitle' },
     },
   },

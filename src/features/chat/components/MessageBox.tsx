@@ -1,10 +1,9 @@
 import { messageSchema } from '@duocmua/domain/chat';
 import { useTranslation } from 'react-i18next';
 
-import { Composer, Note } from '@/components/ui';
+import { Composer } from '@/components/ui';
 import { useDraftForm } from '@/features/forms';
-import { enqueue } from '@/features/outbox';
-import { useFailureText } from '@/i18n';
+import { enqueue, UnqueuedNote } from '@/features/outbox';
 
 import { messageQueue } from '../services/messageQueue';
 
@@ -15,7 +14,6 @@ type Props = { address: Address; onQueued(): void };
 
 export function MessageBox({ address, onQueued }: Props): ReactElement {
   const { t } = useTranslation();
-  const failureText = useFailureText();
   const draft = useDraftForm({
     name: `message/${address.threadId}`,
     schema: messageSchema,
@@ -27,12 +25,9 @@ export function MessageBox({ address, onQueued }: Props): ReactElement {
       onQueued();
     },
   });
-  const { failure } = draft;
   return (
     <>
-      {failure && failure.kind !== 'invalid' && (
-        <Note tone="red" text={failureText(failure)} />
-      )}
+      <UnqueuedNote failure={draft.failure} />
       <Composer
         control={draft.form.control}
         name="text"

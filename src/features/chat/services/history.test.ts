@@ -2,7 +2,7 @@ import { earlierQuery, NO_HISTORY, withEarlier, withLatest } from './history';
 
 // Thirty to the millisecond, so that no page can be told from the next by its date.
 const thread = total =>
-  Array.from({ length: total }, (_none, at) => ({
+  Array.from({ length: total }, (_args, at) => ({
     id: `m${at}`,
     sentAt: 5 + at / 30,
   })).reverse();

@@ -5,7 +5,7 @@ import type { Failure } from '@/types/loading';
 import type { ChatMessage } from '@duocmua/domain/chat';
 import type { IMessage } from 'react-native-gifted-chat';
 
-export type Progress = 'waiting' | 'sending' | 'failed' | 'sent' | 'seen';
+type Progress = 'waiting' | 'sending' | 'failed' | 'sent' | 'seen';
 
 /** A message as it is drawn. One that hasn't landed has no time. */
 export type Line = IMessage & {

@@ -2,9 +2,9 @@ import { QUESTION_LIMITS } from '@duocmua/domain/experts';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Column, Composer } from '@/components/ui';
+import { Column } from '@/components/ui';
 import { SendStatus, useDraftForm } from '@/features/forms';
-import { AddPhotoButton, PhotoStrip, useAttachedPhotos } from '@/features/photos';
+import { PhotoComposer } from '@/features/photos';
 
 import { followUpDraft } from '../services/draftNames';
 import { followUpSchema, sendFollowUp } from '../services/sendFollowUp';
@@ -26,22 +26,15 @@ export function FollowUpBox({ questionId, onSent }: Props): ReactElement {
     },
   });
   const { control, reset } = draft.form;
-  const attached = useAttachedPhotos({
-    control,
-    name: 'photos',
-    max: QUESTION_LIMITS.photos,
-  });
   return (
     <Column gap="sm" style={draft.isSending && styles.locked}>
       <SendStatus draft={draft} />
-      <PhotoStrip attached={attached} />
-      <Composer
+      <PhotoComposer
         control={control}
         name="text"
         label={t('experts.followUp.write')}
-        leading={<AddPhotoButton attached={attached} />}
-        busy={draft.isSending || attached.picker.isBusy}
-        canSendBlank={attached.photos.length > 0}
+        photos={{ name: 'photos', max: QUESTION_LIMITS.photos }}
+        busy={draft.isSending}
         onSend={draft.submit}
       />
     </Column>

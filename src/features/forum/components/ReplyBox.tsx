@@ -2,15 +2,10 @@ import { FORUM_LIMITS, replySchema } from '@duocmua/domain/forum';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Column, Composer, Note } from '@/components/ui';
+import { Column } from '@/components/ui';
 import { useDraftForm } from '@/features/forms';
-import {
-  AddPhotoButton,
-  draftPhotos,
-  PhotoStrip,
-  useAttachedPhotos,
-} from '@/features/photos';
-import { useFailureText } from '@/i18n';
+import { UnqueuedNote } from '@/features/outbox';
+import { draftPhotos, PhotoComposer } from '@/features/photos';
 
 import { queueReply } from '../services/replyQueue';
 
@@ -22,7 +17,6 @@ const schema = replySchema(draftPhotos);
 
 function Box({ topicId, onQueued }: Props): ReactElement {
   const { t } = useTranslation();
-  const failureText = useFailureText();
   const { form, submit, isSending, failure } = useDraftForm({
     name: `reply/${topicId}`,
     schema,
@@ -34,25 +28,16 @@ function Box({ topicId, onQueued }: Props): ReactElement {
     },
   });
   const { control } = form;
-  const attached = useAttachedPhotos({
-    control,
-    name: 'photos',
-    max: FORUM_LIMITS.photos,
-  });
 
   return (
     <Column gap="sm">
-      {failure && failure.kind !== 'invalid' && (
-        <Note tone="red" text={failureText(failure)} />
-      )}
-      <PhotoStrip attached={attached} />
-      <Composer
+      <UnqueuedNote failure={failure} />
+      <PhotoComposer
         control={control}
         name="body"
         label={t('forum.writeReply')}
-        leading={<AddPhotoButton attached={attached} />}
-        canSendBlank={attached.photos.length > 0}
-        busy={isSending || attached.picker.isBusy}
+        photos={{ name: 'photos', max: FORUM_LIMITS.photos }}
+        busy={isSending}
         onSend={submit}
       />
     </Column>

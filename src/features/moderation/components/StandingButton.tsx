@@ -4,8 +4,8 @@ import Ban from 'lucide-react-native/icons/ban';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useTranslation } from 'react-i18next';
 
-import { Button, showToast, useConfirm } from '@/components/ui';
-import { useToastAction } from '@/features/shell';
+import { Button, showToast } from '@/components/ui';
+import { useConfirmedAction } from '@/features/shell';
 
 import { setBanned, setExpert } from '../services/members';
 
@@ -24,23 +24,22 @@ type Props = { member: MemberCard; change: keyof typeof CHANGES };
 /** Says what a change to someone's account will do, and then makes it. */
 export function StandingButton({ member, change }: Props): ReactElement {
   const { t } = useTranslation();
-  const confirm = useConfirm();
   const { icon, set, to } = CHANGES[change];
   const label = t(`moderation.change.${change}.label`);
   const danger = change === 'banned';
 
-  const { run, isBusy } = useToastAction(async () => {
-    const isSure = await confirm({
+  const { run, isBusy } = useConfirmedAction(
+    {
       title: `${label}?`,
       text: t(`moderation.change.${change}.effect`, { name: member.displayName }),
       confirmLabel: t(`moderation.change.${change}.confirm`),
       danger,
-    });
-    if (isSure) {
+    },
+    async () => {
       await set(member.id, to);
       showToast(t(`moderation.act.${change}`));
-    }
-  });
+    },
+  );
 
   return (
     <Button

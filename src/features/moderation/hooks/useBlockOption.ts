@@ -2,9 +2,9 @@ import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useTranslation } from 'react-i18next';
 
-import { showToast, useConfirm } from '@/components/ui';
+import { showToast } from '@/components/ui';
 import { useMemberId } from '@/features/session';
-import { useToastAction } from '@/features/shell';
+import { useConfirmedAction, useToastAction } from '@/features/shell';
 
 import { block, unblock } from '../services/blocks';
 
@@ -30,20 +30,19 @@ export function useUnblock(name: string | null): Action<[uid: string]> {
 
 function useBlock(person: Person): Action<[uid: string]> {
   const { t } = useTranslation();
-  const confirm = useConfirm();
   const { name } = person;
-  return useToastAction(async uid => {
-    const isSure = await confirm({
+  return useConfirmedAction(
+    {
       title: t('moderation.block.question', { name }),
       text: t('moderation.block.effect'),
       confirmLabel: t('moderation.block.confirm'),
       danger: true,
-    });
-    if (isSure) {
+    },
+    async uid => {
       await block(uid, person);
       showToast(t('moderation.block.done', { name }));
-    }
-  });
+    },
+  );
 }
 
 export function useBlockOption(person: Person): Blocking {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { showToast, useConfirm } from '@/components/ui';
-import { useToastAction } from '@/features/shell';
+import { showToast } from '@/components/ui';
+import { useConfirmedAction, useToastAction } from '@/features/shell';
 
 import { review } from '../services/queue';
 
@@ -10,7 +10,6 @@ import type { Decision, ReportedPost } from '@duocmua/domain/moderation';
 
 export function useReview(post: ReportedPost): Record<Decision, Action<[]>> {
   const { t } = useTranslation();
-  const confirm = useConfirm();
 
   const restore = useToastAction(async () => {
     await review(post, 'restore');
@@ -19,18 +18,18 @@ export function useReview(post: ReportedPost): Record<Decision, Action<[]>> {
     );
   });
 
-  const remove = useToastAction(async () => {
-    const isSure = await confirm({
+  const remove = useConfirmedAction(
+    {
       title: t('moderation.queue.removeQuestion'),
       text: t('moderation.queue.removeEffect'),
       confirmLabel: t('moderation.queue.remove'),
       danger: true,
-    });
-    if (isSure) {
+    },
+    async () => {
       await review(post, 'remove');
       showToast(t('moderation.act.postRemoved'));
-    }
-  });
+    },
+  );
 
   return { restore, remove };
 }

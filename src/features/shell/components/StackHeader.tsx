@@ -7,19 +7,16 @@ import { useAppNavigation } from '../hooks/useAppNavigation';
 
 import type { ComponentProps, ReactElement } from 'react';
 
-type Props = Omit<ComponentProps<typeof Header>, 'left'> & {
-  /** For a screen with steps of its own. */
-  onBack?(): void;
-};
+type Props = Omit<ComponentProps<typeof Header>, 'left'>;
 
-export function StackHeader({ onBack, ...header }: Props): ReactElement {
+export function StackHeader(header: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const back = (
     <IconButton
       icon={ArrowLeft}
       label={t('common.back')}
-      onPress={onBack ?? (() => navigation.goBack())}
+      onPress={() => navigation.goBack()}
     />
   );
   return <Header {...header} left={back} />;

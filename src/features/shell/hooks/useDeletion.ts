@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { showToast, useConfirm } from '@/components/ui';
+import { showToast } from '@/components/ui';
 
-import { useToastAction } from './useToastAction';
+import { useConfirmedAction } from './useConfirmedAction';
 
 import type { Action } from '@/api';
 
@@ -12,18 +12,16 @@ export function useDeletion<Args extends unknown[]>(
   remove: (...args: Args) => Promise<unknown>,
 ): Action<Args> {
   const { t } = useTranslation();
-  const confirm = useConfirm();
-  return useToastAction(async (...args: Args) => {
-    if (
-      await confirm({
-        text: t('common.cannotUndo'),
-        ...question,
-        confirmLabel: t('common.delete'),
-        danger: true,
-      })
-    ) {
+  return useConfirmedAction(
+    {
+      text: t('common.cannotUndo'),
+      ...question,
+      confirmLabel: t('common.delete'),
+      danger: true,
+    },
+    async (...args: Args) => {
       await remove(...args);
       showToast(t('common.deleted'));
-    }
-  });
+    },
+  );
 }
