@@ -20,7 +20,7 @@ export const MEASURES = [
 
 export type Measure = (typeof MEASURES)[number];
 export type Share = { hits: number; total: number };
-export type GroupFigures = Partial<Record<Measure, Share>>;
+type GroupFigures = Partial<Record<Measure, Share>>;
 
 /** By crop, and for `ALL_CROPS` and `OTHER_THINGS`. */
 export type Figures = Record<string, GroupFigures>;

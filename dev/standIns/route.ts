@@ -1,6 +1,6 @@
 export type Log = (line: string) => void;
 
-export type Asked = {
+type Asked = {
   method: string;
   /** What follows the route's prefix. */
   path: string;

@@ -1,2 +1,2 @@
 export { createApp } from './createApp';
-export type { AppServices, FirebaseHooks } from '@/api';
+export type { AppServices } from '@/api';

@@ -1,4 +1,4 @@
-export type MediaFile = {
+type MediaFile = {
   /** The same id on every try, so that a repeated upload is stored once. */
   id: string;
   base64: string;

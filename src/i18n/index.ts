@@ -2,5 +2,4 @@ export { i18n } from './i18n';
 export type { TextKey } from './types';
 export { useFailureText, useFaultText } from './useFaultText';
 export { useFormat } from './useFormat';
-export type { Format } from './useFormat';
 export { useLanguage } from './useLanguage';

@@ -6,7 +6,7 @@ export {
   QUESTION_LIMITS,
   questionSchema,
 } from './question';
-export type { FollowUp, Progress, Question, QuestionState } from './question';
+export type { FollowUp, Question, QuestionState } from './question';
 export {
   asOf,
   claim,

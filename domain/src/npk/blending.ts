@@ -16,7 +16,7 @@ type Kind =
   | 'other';
 
 /** `useAtOnce` blends but doesn't keep; the rest shouldn't be blended at all. */
-export type Trouble = 'turnsSticky' | 'losesNitrogen' | 'locksPhosphate' | 'useAtOnce';
+type Trouble = 'turnsSticky' | 'losesNitrogen' | 'locksPhosphate' | 'useAtOnce';
 
 export type Clash = { trouble: Trouble; pair: [Input, Input] };
 

@@ -20,7 +20,7 @@ export {
   toStored,
   usedIn,
 } from './mix';
-export type { Grade, Input, Mix, Nutrient, Portion, SavedMix } from './mix';
+export type { Grade, Mix, Portion, SavedMix } from './mix';
 export { fertilizerSchema, mixSchema, previewSchema } from './schemas';
 export type { MixEntry, MixValues, TypedGrade } from './schemas';
 export { solveMix } from './solveMix';

@@ -35,7 +35,7 @@ export const NPK_LIMITS = {
   savedInputs: { min: 1, max: 6 },
 } as const;
 
-export function gradeOf(percent: (nutrient: Nutrient) => number): Grade {
+function gradeOf(percent: (nutrient: Nutrient) => number): Grade {
   return { n: percent('n'), p: percent('p'), k: percent('k') };
 }
 

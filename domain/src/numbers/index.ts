@@ -1,4 +1,3 @@
 export { formatMoney, formatNumber, formatSigned } from './format';
 export { decimalAsTyped, parseDecimal } from './parseDecimal';
 export { parseMoney, parseMoneyRange } from './parseMoney';
-export type { MoneyRange } from './parseMoney';

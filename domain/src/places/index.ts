@@ -4,7 +4,6 @@ export {
   partsOf,
   PROVINCE_CODES,
   provinceName,
-  PROVINCES,
   straddlesRegions,
 } from './places';
 export type { Place, PlaceRef } from './places';

@@ -1,5 +1,5 @@
 export { adviceFor } from './advice';
-export type { AdviceRule, Finding } from './advice';
+export type { Finding } from './advice';
 export type * from './forecast';
 export { FORECAST_DAYS, FORECAST_LIFE_MS } from './limits';
 export { foldNights } from './nights';
@@ -9,4 +9,4 @@ export { kmBetween, placeNear, roundPoint } from './points';
 export { skyOf } from './sky';
 export type { Sky } from './sky';
 export { sprayHours, sprayWindows } from './spraying';
-export type { SprayHour, SprayRating, SprayWindow } from './spraying';
+export type { SprayHour, SprayRating } from './spraying';

@@ -6,7 +6,8 @@ import { phoneField } from '@duocmua/domain/signIn';
 import { idField } from '@duocmua/domain/validation';
 import { z } from 'zod';
 
-import { callable, DOCUMENT_ID, nullOn, readAccount } from '../core';
+import { callable, DOCUMENT_ID, readAccount } from '../core';
+import { findPhoneUser } from '../signIn';
 
 import { namesMatching } from './names';
 
@@ -40,8 +41,7 @@ export async function ownerOf(
 ): Promise<string | undefined> {
   const phone = phoneField.safeParse(text).data;
   if (phone) {
-    return (await auth.getUserByPhoneNumber(phone).catch(nullOn('auth/user-not-found')))
-      ?.uid;
+    return (await findPhoneUser(auth, phone))?.uid;
   }
   const code = referralCodeField.safeParse(text).data;
   return code && (await db.collection('referralCodes').doc(code).get()).get('userId');

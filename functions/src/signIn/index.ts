@@ -6,6 +6,8 @@ import { verifyCode } from './verifyCode';
 
 import type { Feature } from '../core';
 
+export { findPhoneUser } from './phoneUsers';
+
 export const signIn: Feature = {
   callables: [sendCode, verifyCode],
   jobs: { sweepSignInCodes: sweepJob(CHALLENGES) },

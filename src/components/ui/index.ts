@@ -24,7 +24,6 @@ export { Chip } from './choices/Chip';
 export { ChipGroup } from './choices/ChipGroup';
 export { ChipRow } from './choices/ChipRow';
 export { LanguageChoice } from './choices/LanguageChoice';
-export { Select } from './choices/Select';
 export { Tabs } from './choices/Tabs';
 export { useCropOptions } from './choices/useCropOptions';
 
@@ -58,16 +57,15 @@ export { AuthorLine } from './media/AuthorLine';
 export { Avatar } from './media/Avatar';
 export { RemotePhoto } from './media/RemotePhoto';
 
+export type { ConfirmRequest } from './overlays/ConfirmDialog';
 export { useConfirm, ConfirmProvider } from './overlays/ConfirmProvider';
 export { OptionSheet } from './overlays/OptionSheet';
 export type { SheetOption } from './overlays/OptionSheet';
 export { Sheet } from './overlays/Sheet';
 export { showToast, ToastHost } from './overlays/ToastHost';
 
-export { PlacePicker } from './places/PlacePicker';
 export { PlaceSheet } from './places/PlaceSheet';
 export { ProvinceFilter } from './places/ProvinceFilter';
-export { ProvincePicker } from './places/ProvincePicker';
 export { useRegionOptions, RegionSelect } from './places/RegionSelect';
 
 export { BarMeter } from './progress/BarMeter';
@@ -84,5 +82,4 @@ export { NextPage } from './states/NextPage';
 export { NoRows } from './states/NoRows';
 export { PagedList } from './states/PagedList';
 export { SavedCopyBanner } from './states/SavedCopyBanner';
-export { Skeleton } from './states/Skeleton';
 export { IN_HAND, wholeList } from './states/wholeList';

@@ -6,7 +6,7 @@ import { reachVerdict } from './verdict';
 
 import type { Classification, Classifier } from './types';
 
-export type { Classification, Classifier, RankedLabel, UnsureReason } from './types';
+export type { Classification, Classifier, RankedLabel } from './types';
 
 /** Loads nothing until its first photo, so functions that don't diagnose pay nothing for it. */
 export function createClassifier(modelDir: string): Classifier {

@@ -1,4 +1,4 @@
-export type UnsureReason =
+type UnsureReason =
   'lowConfidence' | 'notAPlant' | 'otherCrop' | 'tooDark' | 'blurred' | 'cropNotCovered';
 
 export type RankedLabel = { label: string; confidence: number };

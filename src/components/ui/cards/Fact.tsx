@@ -4,7 +4,6 @@ import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
 import { Row } from '../layout/Flex';
 
-import type { ColorRole } from '@/theme';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 
@@ -12,12 +11,10 @@ type Props = {
   label: string;
   value: string;
   icon?: LucideIcon;
-  color?: ColorRole;
-  strong?: boolean;
 };
 
-/** A label with its value opposite. `strong` marks a total. */
-export function Fact({ label, value, icon, color, strong }: Props): ReactElement {
+/** A label with its value opposite. */
+export function Fact({ label, value, icon }: Props): ReactElement {
   return (
     <Row gap="md" top accessible>
       <Row style={styles.label}>
@@ -26,12 +23,7 @@ export function Fact({ label, value, icon, color, strong }: Props): ReactElement
           {label}
         </Text>
       </Row>
-      <Text
-        variant={strong ? 'title' : 'bodyMedium'}
-        color={color}
-        fill
-        style={styles.value}
-      >
+      <Text variant="bodyMedium" fill style={styles.value}>
         {value}
       </Text>
     </Row>

@@ -6,25 +6,23 @@ import { IconDisc } from '../basics/IconDisc';
 import { Tappable } from '../basics/Tappable';
 import { Text } from '../basics/Text';
 
-import type { Tone } from '@/theme';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 
 type Props = {
   icon: LucideIcon;
   label: string;
-  tone?: Tone;
   /** Puts the label beside the icon, for two tiles across. */
   wide?: boolean;
   onPress?(): void;
 };
 
 /** A shortcut, or without `onPress` a tip. It belongs in a `TileRow`. */
-export function IconTile({ icon, label, tone, wide, onPress }: Props): ReactElement {
+export function IconTile({ icon, label, wide, onPress }: Props): ReactElement {
   const style = [styles.tile, wide && styles.wide];
   const face = (
     <>
-      <IconDisc icon={icon} tone={tone} />
+      <IconDisc icon={icon} />
       <Text
         variant={onPress ? 'smallStrong' : 'smallMedium'}
         centered={!wide}

@@ -10,25 +10,18 @@ import type { FieldValues } from 'react-hook-form';
 
 type Props<Values extends FieldValues, Output> = FieldProps<Values, Output> & {
   options: readonly Option[];
-  placeholder?: string;
 };
 
 export function SelectField<Values extends FieldValues, Output>({
   control,
   name,
   options,
-  placeholder,
   ...caption
 }: Props<Values, Output>): ReactElement {
   const { frame, ...choice } = useChosenField<string, Values, Output>({ control, name });
   return (
     <FieldFrame {...caption} {...frame}>
-      <Select
-        {...choice}
-        label={caption.label}
-        options={options}
-        placeholder={placeholder}
-      />
+      <Select {...choice} label={caption.label} options={options} />
     </FieldFrame>
   );
 }

@@ -11,13 +11,11 @@ type Props = {
   label: string;
   /** Given the cleaned text once typing pauses, and at once on Search or on clearing. */
   onSearch(text: string): void;
-  initialText?: string;
-  autoFocus?: boolean;
 };
 
 /** Keeps its own text, so that typing re-renders nothing else. */
-export function SearchBar({ onSearch, initialText = '', ...input }: Props): ReactElement {
-  const [text, setText] = useState(initialText);
+export function SearchBar({ label, onSearch }: Props): ReactElement {
+  const [text, setText] = useState('');
   const wanted = cleanText(text);
   const reported = useRef(wanted);
   const report = (): void => {
@@ -35,7 +33,7 @@ export function SearchBar({ onSearch, initialText = '', ...input }: Props): Reac
 
   return (
     <SearchInput
-      {...input}
+      label={label}
       value={text}
       onChangeText={setText}
       onSubmitEditing={report}

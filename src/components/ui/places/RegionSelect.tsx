@@ -9,12 +9,10 @@ import { Select } from '../choices/Select';
 import type { Option } from '../basics/types';
 import type { RegionCode } from '@duocmua/domain/places';
 import type { ReactElement } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
 
 type Props = {
   value: RegionCode;
   onChange(region: RegionCode): void;
-  style?: StyleProp<ViewStyle>;
 };
 
 export function useRegionOptions(): Option<RegionCode>[] {
