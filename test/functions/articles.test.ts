@@ -94,3 +94,25 @@ test("a former member's text keeps no address of their pictures", async () => {
   await fireTwice('articleBodyWritten', purged);
   expect((await server.read('articleBodies/a')).bodyMarkdown).toBe('Sạ thưa');
 });
+
+server.testGuards('takeDownArticle', { valid: { id: 'a' }, role: 'editor' });
+
+test.each(['demoted', 'purged'])(
+  "an editor takes a %s editor's article down, once",
+  async fate => {
+    const editor = await server.makeMember({ roles: ['farmer', 'editor'] });
+    const authorId = fate === 'demoted' ? (await server.makeMember()).id : null;
+    await server.write('articles/a', { authorId, status: 'published', title: 'Sạ thưa' });
+    await server.call('takeDownArticle', { id: 'a' }, editor);
+    await server.call('takeDownArticle', { id: 'a' }, editor);
+    expect(await server.read('articles/a')).toMatchObject({ authorId, status: 'draft' });
+    expect(await server.list('auditLog')).toMatchObject([
+      {
+        action: 'articleTakenDown',
+        editorId: editor.id,
+        userId: authorId,
+        subject: 'Sạ thưa',
+      },
+    ]);
+  },
+);

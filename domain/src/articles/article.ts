@@ -4,6 +4,7 @@ import { CROP_IDS } from '../crops';
 import { fault } from '../faults';
 import { cropField, textField } from '../validation';
 
+import type { Call } from '../calls';
 import type { CropId } from '../crops';
 
 export const ARTICLE_KINDS = ['news', 'technique'] as const;
@@ -47,6 +48,9 @@ export type ArticleBody = {
 };
 
 export type Article = Headline & ArticleBody;
+
+/** Makes another editor's published article a draft again. */
+export type TakeDownArticle = Call<'takeDownArticle', { id: string }, null>;
 
 export const articleSchema = z
   .object({

@@ -4,6 +4,7 @@ export type AuditAction =
   | 'postRestored'
   | 'postKept'
   | 'postRemoved'
+  | 'articleTakenDown'
   | 'expertGranted'
   | 'expertRevoked'
   | 'banned'

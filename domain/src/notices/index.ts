@@ -16,6 +16,7 @@ export type NoticeKind =
   | 'postHidden'
   | 'postRestored'
   | 'postRemoved'
+  | 'articleTakenDown'
   | 'expertGranted'
   | 'expertRevoked'
   | 'editorGranted'

@@ -1,3 +1,4 @@
+import { takeDownArticle } from './takeDownArticle';
 import { articleBodyWritten, articleWritten } from './triggers';
 
 import type { Feature, Holding } from '../core';
@@ -11,6 +12,7 @@ const byEditor = (collection: string, photoField: string): Holding => ({
 });
 
 export const articles: Feature = {
+  callables: [takeDownArticle],
   triggers: { articleWritten, articleBodyWritten },
   holdings: [
     byEditor('articles', 'coverUrl'),

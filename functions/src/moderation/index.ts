@@ -12,6 +12,7 @@ import { reportWritten, watchPosts, watchSending } from './triggers';
 
 import type { Feature } from '../core';
 
+export { recordAct } from './audit';
 export { ownerOf, readCard } from './findMembers';
 export { changeRole } from './standing';
 

@@ -5,6 +5,7 @@ import { IconButton, Loaded } from '@/components/ui';
 import { StackHeader } from '@/features/shell';
 
 import { ArticleView } from '../components/ArticleView';
+import { TakeDownButton } from '../components/TakeDownButton';
 import { Withdrawn } from '../components/Withdrawn';
 import { useArticle } from '../hooks/useArticle';
 import { useBookmark } from '../hooks/useBookmark';
@@ -23,13 +24,16 @@ export function ArticleScreen({ route }: ScreenProps<'Article'>): ReactElement {
         title={data ? t(`articles.kinds.${data.kind}`) : t('articles.article')}
         actions={
           data && (
-            <IconButton
-              icon={Bookmark}
-              label={t(bookmark.isSet ? 'articles.unbookmark' : 'articles.bookmark')}
-              filled={bookmark.isSet}
-              busy={bookmark.isBusy}
-              onPress={() => bookmark.run(data)}
-            />
+            <>
+              <TakeDownButton article={data} />
+              <IconButton
+                icon={Bookmark}
+                label={t(bookmark.isSet ? 'articles.unbookmark' : 'articles.bookmark')}
+                filled={bookmark.isSet}
+                busy={bookmark.isBusy}
+                onPress={() => bookmark.run(data)}
+              />
+            </>
           )
         }
       />

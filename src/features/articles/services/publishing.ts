@@ -1,6 +1,7 @@
 import { filingOf, placePictures } from '@duocmua/domain/articles';
 
 import {
+  callWrite,
   changeDoc,
   currentMember,
   mergeDocs,
@@ -21,7 +22,7 @@ import {
 
 import type { ArticleValues } from './articleForm';
 import type { Sending } from '@/features/forms';
-import type { ArticleStatus, Headline } from '@duocmua/domain/articles';
+import type { ArticleStatus, Headline, TakeDownArticle } from '@duocmua/domain/articles';
 
 type Target = Pick<Headline, 'id' | 'publishedAt' | 'status'>;
 
@@ -86,6 +87,11 @@ export async function setStatus(
     changeDoc(`articles/${headline.id}`, standing),
   );
   await patchRow(ownHeadlinesSource, headline.id, row => ({ ...row, status }));
+  showChange();
+}
+
+export async function takeDownArticle(id: string): Promise<void> {
+  await callWrite<TakeDownArticle>('takeDownArticle', { id });
   showChange();
 }
 

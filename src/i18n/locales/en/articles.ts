@@ -60,6 +60,8 @@ export const articles: English<'articles'> = {
     read: 'Read',
     unpublish: 'Unpublish',
     unpublishTitle: 'Unpublish this article?',
+    takeDownText:
+      'Someone else wrote it, and only they can publish it again. If their account is gone, it is deleted.',
     unpublishText:
       'It becomes a draft that only you can see. You can publish it again later.',
     deleteTitle: 'Delete this draft?',

@@ -131,6 +131,7 @@ export const moderation: English<'moderation'> = {
   act: {
     postRestored: 'Post restored',
     postKept: 'Post kept',
+    articleTakenDown: 'Article unpublished',
     postRemoved: 'Post removed',
     expertGranted: 'Expert role granted',
     expertRevoked: 'Expert role revoked',

@@ -20,6 +20,7 @@ export const notices: English<'notices'> = {
     listingExpiring: 'Your listing expires soon',
     postHidden: 'Your post was reported and is hidden for now',
     postRestored: 'Your post is showing again',
+    articleTakenDown: 'An editor unpublished your article',
     postRemoved: 'Your post broke the rules and was removed',
     expertGranted: 'You are now an expert',
     expertRevoked: 'You are no longer an expert',

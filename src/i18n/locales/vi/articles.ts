@@ -58,6 +58,8 @@ export const articles = {
     read: 'Xem bài',
     unpublish: 'Gỡ bài',
     unpublishTitle: 'Gỡ bài này?',
+    takeDownText:
+      'Bài này do người khác viết và chỉ họ mới đăng lại được. Nếu họ đã xóa tài khoản, bài sẽ bị xóa hẳn.',
     unpublishText:
       'Bài sẽ trở về bản nháp và chỉ mình bạn thấy. Bạn có thể đăng lại sau.',
     deleteTitle: 'Xóa bản nháp này?',

@@ -131,6 +131,7 @@ export const moderation = {
   act: {
     postRestored: 'Đã khôi phục nội dung',
     postKept: 'Đã giữ lại nội dung',
+    articleTakenDown: 'Đã gỡ bài viết',
     postRemoved: 'Đã gỡ bỏ nội dung',
     expertGranted: 'Đã cấp vai trò chuyên gia',
     expertRevoked: 'Đã thu hồi vai trò chuyên gia',

@@ -18,6 +18,7 @@ export const notices = {
     listingExpiring: 'Tin đăng của bạn sắp hết hạn',
     postHidden: 'Nội dung của bạn bị báo cáo và đang tạm ẩn',
     postRestored: 'Nội dung của bạn đã hiện lại',
+    articleTakenDown: 'Biên tập viên đã gỡ bài viết của bạn',
     postRemoved: 'Nội dung của bạn đã bị gỡ vì trái quy tắc',
     expertGranted: 'Bạn đã trở thành chuyên gia',
     expertRevoked: 'Bạn không còn là chuyên gia',
