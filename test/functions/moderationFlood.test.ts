@@ -40,7 +40,7 @@ const pausedUntil = async () => (await server.read(`users/${member.id}`)).paused
 test.each(Object.keys(HOURLY_LIMITS))(
   'one too many %s pauses the sender, and a repeated event does not',
   async kind => {
-    await send(kind, 'first');
+    await send(kind, 1);
     const [{ id }] = await server.list('floodCounts');
     await server.write(`floodCounts/${id}`, {
       marks: many(HOURLY_LIMITS[kind] - 1, String),
@@ -86,3 +86,12 @@ test('events that an outage held up count in the hour when they were sent', asyn
   );
   expect(await pausedUntil()).toBeNull();
 });
+
+test.each(['topics', 'replies', 'listings'])(
+  'a new id in %s is noted as used',
+  async kind => {
+    await send(kind, 1);
+    await send(kind, 1);
+    expect(await server.list('usedIds')).toEqual([{ id: `${kind}_d1` }]);
+  },
+);

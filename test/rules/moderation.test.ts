@@ -126,7 +126,7 @@ for (const name of ['reportedPosts', 'auditLog']) {
   });
 }
 
-for (const name of ['memberNames', 'floodCounts']) {
+for (const name of ['memberNames', 'floodCounts', 'usedIds']) {
   rules.table(name, {
     path: owner => `${name}/${owner.id}`,
     doc: () => ({ marks: [] }),

@@ -8,6 +8,7 @@ import { announceHiding } from './announceHiding';
 import { guardFlood } from './flood';
 import { copyOf, recordsOf } from './posts';
 import { settleQueue } from './queue';
+import { noteIdUsed } from './usedIds';
 
 import type { Trigger } from '../core';
 import type { Post } from './posts';
@@ -29,6 +30,8 @@ export function watchPosts(targetType: PostType): Trigger {
     const { before, after, params } = written;
     const target = { targetType, targetId: params.id };
     if (!before) {
+      // Now, since a deletion's event would come after the id had been taken again.
+      await noteIdUsed(context.db, collection, params.id);
       await guardFlood(context, collection, written);
     } else if (!after) {
       await settleQueue(context, target);
