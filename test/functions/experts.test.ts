@@ -3,6 +3,7 @@ import { HOUR_MS } from '@duocmua/domain/dates';
 
 import { storedFields } from '../../functions/src/experts/store';
 import { testPhoto } from '../support/photo';
+import { exportParts } from '../support/privacy/exportParts';
 import { makeQuestion } from '../support/questions';
 import { setUpServer } from '../support/server';
 
@@ -228,4 +229,34 @@ test("a deleted question takes its follow-ups and everyone's photos along", asyn
     after: null,
   });
   expect(server.bucket.files.size).toBe(0);
+});
+
+test("a late event doesn't bring a purged expert's name back", async () => {
+  const { id } = await makeQuestion(db, asker, { asked: 2, claimed: 1, by: mai });
+  const answered = await server.write(`questions/${id}`, { answer: ANSWER });
+  const sent = await server.write('followUps/f', {
+    ...bylineOf(mai),
+    questionId: id,
+    createdAt: new Date(),
+  });
+  await server.write(`questions/${id}`, { expertId: null, expertName: null });
+  await server.write('followUps/f', { authorId: null, authorName: null });
+
+  await server.fire('questionWritten', answered);
+  await server.fire('followUpWritten', sent);
+  const nameless = { userId: asker.id, actorId: null, actorName: null };
+  expect(await server.list('notices')).toMatchObject([nameless, nameless]);
+});
+
+test("an expert's export holds their answer, and nothing of the asker's", async () => {
+  const { text, answer } = await makeQuestion(db, asker, {
+    asked: 3,
+    claimed: 2,
+    answered: 1,
+    by: mai,
+  });
+  const file = JSON.stringify(await exportParts(server, mai));
+  expect(
+    [answer, text, asker.id, 'askerName'].filter(mark => file.includes(mark)),
+  ).toEqual([answer]);
 });

@@ -308,3 +308,16 @@ test.each([
   const outline = ({ sections }) => sections.map(each => each.paragraphs.length);
   expect(outline(text.en)).toEqual(outline(text.vi));
 });
+
+test("an editor's export holds their acts, but not whom they concerned", async () => {
+  const editor = await server.makeMember({ roles: ['farmer', 'editor'] });
+  const { id: userId } = await server.makeMember();
+  await server.call('setBanned', { userId, isBanned: true }, editor);
+  const records = (await exportParts(server, editor)).flat();
+  expect(records.find(({ kind }) => kind === 'auditLog').fields).toEqual({
+    action: 'banned',
+    editorId: editor.id,
+    editorName: editor.displayName,
+    createdAt: expect.any(String),
+  });
+});

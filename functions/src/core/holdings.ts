@@ -7,8 +7,8 @@ export const DOCUMENT_ID = '__name__';
 export type PersonLink = {
   /** The field that holds their uid, or `DOCUMENT_ID`. */
   user: string;
-  /** Whether these documents belong in that person's export. */
-  exported: boolean;
+  /** Whether these documents belong in that person's export, or which of their fields do. */
+  exported: boolean | string[];
   /**
    * A document that is kept loses `user`, `copies` and `photos`. `blank` names further
    * fields to empty, and `pullFrom` the lists to take the uid out of.

@@ -25,7 +25,17 @@ export const experts: Feature = {
         },
         {
           user: 'expertId',
-          exported: true,
+          // The question is the asker's, and someone who has lost the role may not read it.
+          exported: [
+            'expertId',
+            'expertName',
+            'expertAvatarUrl',
+            'claimedAt',
+            'answer',
+            'answeredAt',
+            'revisedAt',
+            'isFinal',
+          ],
           purge: { blank: [] },
           copies: { name: 'expertName', avatar: 'expertAvatarUrl' },
         },

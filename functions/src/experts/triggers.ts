@@ -8,12 +8,17 @@ import { questionRef } from './store';
 
 import type { FollowUp, Question } from '@duocmua/domain/experts';
 import type { Notice } from '@duocmua/domain/notices';
+import type { Firestore } from 'firebase-admin/firestore';
 
 function about({
   id,
   text,
 }: Question): Pick<Notice, 'target' | 'subject'> & { key: string } {
   return { key: id, target: { type: 'question', id }, subject: text };
+}
+
+async function readQuestion(db: Firestore, id: string): Promise<Question | null> {
+  return fromSnapshot<Question>(await questionRef(db, id).get());
 }
 
 export const questionWritten = trigger<Question>(
@@ -28,13 +33,16 @@ export const questionWritten = trigger<Question>(
     if (!before || !after) {
       return;
     }
-    if (after.answer !== before.answer) {
+    // A late event may name someone who has been renamed or purged since.
+    const answered =
+      after.answer !== before.answer && (await readQuestion(context.db, after.id));
+    if (answered) {
       await notify(context, {
         ...about(after),
         kind: 'answer',
         userId: after.askerId,
-        actorId: after.expertId,
-        actorName: after.expertName,
+        actorId: answered.expertId,
+        actorName: answered.expertName,
         // A farmer may be about to act on advice that a revision corrects.
         raiseAt: after.revisedAt ?? after.answeredAt ?? undefined,
       });
@@ -58,17 +66,18 @@ export const followUpWritten = trigger<FollowUp>(
     if (before || !after) {
       return;
     }
-    const question = fromSnapshot<Question>(
-      await questionRef(context.db, after.questionId).get(),
+    const question = await readQuestion(context.db, after.questionId);
+    const sent = fromSnapshot<FollowUp>(
+      await context.db.doc(`followUps/${after.id}`).get(),
     );
-    if (question) {
+    if (question && sent) {
       const { askerId, expertId } = asOf(question, after.createdAt);
       await notify(context, {
         ...about(question),
         kind: 'followUp',
         userId: after.authorId === askerId ? expertId : askerId,
-        actorId: after.authorId,
-        actorName: after.authorName,
+        actorId: sent.authorId,
+        actorName: sent.authorName,
         raiseAt: after.createdAt,
       });
     }

@@ -3,6 +3,7 @@ import { DOCUMENT_ID } from '../core';
 import { AUDIT_LOG } from './audit';
 import { FLOOD_COUNTS } from './flood';
 import { MEMBER_NAMES } from './names';
+import { USED_IDS } from './usedIds';
 
 import type { Holding } from '../core';
 
@@ -47,7 +48,7 @@ export const holdings: Holding[] = [
       },
       {
         user: 'editorId',
-        exported: true,
+        exported: ['action', 'editorId', 'editorName', 'createdAt'],
         purge: { blank: [] },
         copies: { name: 'editorName' },
       },
@@ -58,4 +59,5 @@ export const holdings: Holding[] = [
     links: [{ user: DOCUMENT_ID, exported: true, purge: 'delete' }],
   },
   { collection: FLOOD_COUNTS, links: [] },
+  { collection: USED_IDS, links: [] },
 ];

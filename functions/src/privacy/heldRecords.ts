@@ -45,7 +45,8 @@ export async function* heldRecords(
     throw refusal('invalid-argument');
   }
   for (const { holding, link, name } of links.slice(first)) {
-    const all = linkedDocuments(db, holding, link, uid);
+    const linked = linkedDocuments(db, holding, link, uid);
+    const all = Array.isArray(link.exported) ? linked.select(...link.exported) : linked;
     const rest =
       name === from?.link ? all.orderBy(DOCUMENT_ID).startAfter(db.doc(from.after)) : all;
     for await (const page of pagesOf(rest, PAGE_SIZE)) {
