@@ -1,4 +1,9 @@
-import { PHOTO_LIMITS, photoKey, thumbnailOf } from '@duocmua/domain/photos';
+import {
+  PHOTO_LIMITS,
+  photoKey,
+  thumbnailOf,
+  UNUSED_PHOTO_MS,
+} from '@duocmua/domain/photos';
 import sharp from 'sharp';
 
 import { copyPhoto, removeAllPhotos, removePhotos } from '../../functions/src/photos';
@@ -132,3 +137,21 @@ test("emptying a prefix takes every page of it, and leaves others' photos", asyn
 
 server.testGuards('putPhoto', { valid: () => inputOf(testPhoto()) });
 server.testGuards('removePhoto', { valid: { url: 'a.jpg' } });
+
+test('a photo that no document uses goes a week after its last upload', async () => {
+  const [listed, single, resent] = await Promise.all(
+    [...'abcd'].map(id => put(testPhoto(), id)),
+  );
+  await server.write('replies/r', { authorId: member.id, photoUrls: [listed] });
+  await server.write(`users/${member.id}`, { avatarUrl: single });
+
+  server.clock.advance(UNUSED_PHOTO_MS - 1);
+  await server.runJob('sweepUploads');
+  expect(files.size).toBe(8);
+
+  await put(testPhoto(), 'c');
+  server.clock.advance(1);
+  await server.runJob('sweepUploads');
+  expect([...files.keys()].sort()).toEqual(keysOf(listed, single, resent).sort());
+  expect(await server.list('uploads')).toMatchObject([{ url: resent }]);
+});

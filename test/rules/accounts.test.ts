@@ -74,7 +74,7 @@ for (const [name, field] of [
   });
 }
 
-for (const name of ['referralCodes', 'signInCodes', 'rateLimits']) {
+for (const name of ['referralCodes', 'signInCodes', 'rateLimits', 'uploads']) {
   rules.table(name, { doc: owner => ({ userId: owner.id }), allow: {} });
 }
 

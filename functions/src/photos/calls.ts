@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { callable } from '../core';
 
 import { removePhotos, storePhoto } from './store';
+import { noteUpload } from './unusedUploads';
 import { readUpload, uploadField } from './upload';
 
 import type { PutPhoto, RemovePhoto } from '@duocmua/domain/photos';
@@ -16,7 +17,9 @@ export const putPhoto = callable<PutPhoto>({
   limit: { max: 120, per: 'hour' },
   options: { memory: '1GiB', concurrency: 12 },
   async handle({ id, base64 }, context) {
-    return { url: await storePhoto(context, context.uid, id, await readUpload(base64)) };
+    const url = await storePhoto(context, context.uid, id, await readUpload(base64));
+    await noteUpload(context, context.uid, url);
+    return { url };
   },
 });
 
