@@ -40,6 +40,7 @@ export {
   loadSource,
   patchRow,
   patchValue,
+  putRow,
   putValue,
   refreshSources,
   savedValue,

@@ -6,6 +6,8 @@ import {
   loadSource,
   patchRow,
   patchValue,
+  putRow,
+  putValue,
   refreshSources,
   setViewer,
   useList,
@@ -136,4 +138,18 @@ test('a deleted row leaves the open list and the saved copies of other filters',
   topics.fetch.mockImplementation(never);
   const rice = open(() => useList(topics, 'rice'));
   await waitFor(() => expect([ids(all), ids(rice)]).toEqual(['b', 'b']));
+});
+
+test('a row opens as old as its list, and never in place of a later copy', async () => {
+  const [list, detail] = [source(never), source(never)];
+  await putValue(list, null, await pages(), 1000);
+  await putValue(detail, 'b', { id: 'b', answer: 'Bón kali' }, 2000);
+  const { rows } = open(() => useList(list, null)).result.current;
+  await act(() => Promise.all(rows.map(row => putRow(detail, row))));
+  expect(
+    rows.map(({ id }) => open(() => useRead(detail, id)).result.current),
+  ).toMatchObject([
+    { data: { id: 'a' }, savedAt: 1000 },
+    { data: { answer: 'Bón kali' }, savedAt: 2000 },
+  ]);
 });

@@ -7,6 +7,7 @@ import { currentViewer } from '../viewer';
 import { copyKey, saveCopy, savedAddresses } from './copies';
 import { fetchCopy, markChanged } from './fetchCopy';
 import { readApi } from './readApi';
+import { rowTimes } from './rowTimes';
 
 import type { Address, Copy } from './copies';
 import type { ListSource, Source } from './sources';
@@ -41,7 +42,7 @@ export async function savedValue<Args, Value>(
   return (await loadStored<Copy<Value>>(copyKey(addressOf(source, args))))?.value;
 }
 
-/** Hands over a value already in hand, such as a list's row for its detail screen. */
+/** Hands over a value already in hand, such as the answer to a write. */
 export function putValue<Args, Value>(
   source: Source<Args, Value>,
   args: NoInfer<Args>,
@@ -52,6 +53,18 @@ export function putValue<Args, Value>(
   const copy = { value, savedAt };
   connection().store.dispatch(readApi.util.updateQueryData('read', address, () => copy));
   return saveCopy(address, copy);
+}
+
+/** Hands a list's row to its detail screen, as old as it is, unless that has a later copy. */
+export async function putRow<R extends Row>(
+  source: Source<string, R | null>,
+  row: R,
+): Promise<void> {
+  const readAt = rowTimes.get(row) ?? Date.now();
+  const saved = await loadStored<Copy>(copyKey(addressOf(source, row.id)));
+  if (!saved || saved.savedAt < readAt) {
+    await putValue(source, row.id, row, readAt);
+  }
 }
 
 /** Shows the user's own change at once, on screen and in the saved copy. */

@@ -3,6 +3,7 @@ import { useEffect, useMemo, useRef } from 'react';
 import { useStableCallback } from '@/hooks/useStableCallback';
 
 import { readApi } from './readApi';
+import { rowTimes } from './rowTimes';
 import { useSavedCopy, useSourceStatus } from './useSourceStatus';
 
 import type { ListSource } from './sources';
@@ -23,7 +24,10 @@ export function useList<Args, R extends Row>(
   const isPaging = query.isFetchNextPageError || query.isFetchingNextPage;
 
   const rows = useMemo(() => {
-    const all = (pages ?? (saved ? [saved] : [])).flatMap(page => page.value.rows as R[]);
+    const all = (pages ?? (saved ? [saved] : [])).flatMap(({ value, savedAt }) => {
+      value.rows.forEach(row => rowTimes.set(row, savedAt));
+      return value.rows as R[];
+    });
     // A row that moved between two requests comes on both pages.
     return [...new Map(all.map(row => [row.id, row])).values()];
   }, [pages, saved]);

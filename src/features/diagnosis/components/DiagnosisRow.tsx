@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { putValue } from '@/api';
+import { putRow } from '@/api';
 import { Card, Column, Row, Text } from '@/components/ui';
 import { useAppNavigation } from '@/features/shell';
 import { useFormat, useLanguage } from '@/i18n';
@@ -21,7 +21,7 @@ export function DiagnosisRow({ diagnosis, photo }: Result): ReactElement {
   const { id, crop, doubt, results, createdAt } = diagnosis;
 
   function open(): void {
-    putValue(diagnosisById, id, diagnosis);
+    putRow(diagnosisById, diagnosis);
     navigation.navigate('Diagnosis', { diagnosisId: id });
   }
 

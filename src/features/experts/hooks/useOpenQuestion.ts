@@ -1,4 +1,4 @@
-import { putValue } from '@/api';
+import { putRow } from '@/api';
 import { useAppNavigation } from '@/features/shell';
 
 import { questionById } from '../services/sources';
@@ -11,7 +11,7 @@ export function useOpenQuestion(
 ): (screen: 'Question' | 'Answer') => void {
   const navigation = useAppNavigation();
   return screen => {
-    putValue(questionById, question.id, question);
+    putRow(questionById, question);
     navigation.navigate(screen, { questionId: question.id });
   };
 }

@@ -3,7 +3,7 @@ import { mixOf } from '@duocmua/domain/npk';
 import Clock from 'lucide-react-native/icons/clock';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 
-import { putValue } from '@/api';
+import { putRow } from '@/api';
 import { Meta, RowCard } from '@/components/ui';
 import { useAppNavigation } from '@/features/shell';
 import { useFormat } from '@/i18n';
@@ -23,7 +23,7 @@ export function MixRow({ saved }: { saved: SavedMix }): ReactElement {
   const mix = mixOf(saved);
 
   function open(): void {
-    putValue(savedMix, saved.id, saved);
+    putRow(savedMix, saved);
     navigation.navigate('Mix', { mixId: saved.id });
   }
 
