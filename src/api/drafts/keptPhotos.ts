@@ -5,7 +5,12 @@ import { folderOf, loadStored, storedKeys } from '../storage/stored';
 import { currentViewer } from '../viewer';
 
 /** A photo in a form. Until it has a `url`, its bytes lie in the user's folder on the phone. */
-export type DraftPhoto = { id: string; url: string | null };
+export type DraftPhoto = {
+  id: string;
+  url: string | null;
+  /** Set while `url` is an upload that no document is known to use. */
+  uploadedAt?: number;
+};
 
 // A photo just taken may not be in a saved draft yet, and must outlive a sweep.
 const keptSinceStart = new Set<string>();

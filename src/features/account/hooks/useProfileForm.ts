@@ -15,6 +15,7 @@ export function useProfileForm(
     name: account.termsAcceptedAt === null ? 'profileSetup' : 'profile',
     schema: profileForm,
     defaults: profileDefaults(account),
+    isEdit: account.termsAcceptedAt !== null,
     send: (values, sending) => saveProfile(account, values, sending),
     onSent,
   });

@@ -23,6 +23,7 @@ export function useArticleDraft(
     name: article ? `article/${article.id}` : 'article',
     schema: articleFormSchema,
     defaults: valuesOf(article),
+    isEdit: article !== undefined,
     async send(values, { id, upload }) {
       const status = wanted.current;
       await saveArticle({ id, publishedAt: null, ...article, status }, values, upload);

@@ -1,7 +1,15 @@
+import { UNUSED_PHOTO_MS } from '@duocmua/domain/photos';
 import { act, renderHook } from '@testing-library/react-native';
 import { z } from 'zod';
 
-import { clearAfter, FailureError, keepPhoto, setViewer, whilePreparing } from '@/api';
+import {
+  clearAfter,
+  FailureError,
+  keepPhoto,
+  sentPhoto,
+  setViewer,
+  whilePreparing,
+} from '@/api';
 
 import { startApi } from '../../../../test/app/startApi';
 
@@ -18,7 +26,7 @@ beforeEach(() => {
   setViewer({ uid, account: null });
 });
 
-async function openForm() {
+async function openForm(more = {}) {
   const options = {
     name: 'topic',
     schema,
@@ -26,12 +34,16 @@ async function openForm() {
     send: async ({ title, photos }, { id, upload }) =>
       write(id, title, await upload(photos)),
     onSent: () => {},
+    ...more,
   };
-  const { result, unmount } = renderHook(() => useDraftForm(options));
+  const { result, rerender, unmount } = renderHook(changes =>
+    useDraftForm({ ...options, ...changes }),
+  );
   await act(async () => {});
   return {
     result,
     close: unmount,
+    change: changes => act(async () => rerender(changes)),
     type: (name, value) => act(async () => result.current.form.setValue(name, value)),
     submit: () => act(() => result.current.submit()),
     title: () => result.current.form.getValues('title'),
@@ -114,4 +126,91 @@ test('a form sent while a photo is being prepared waits for it', async () => {
   });
   await form.submit();
   expect(write.mock.calls[0][2]).toHaveLength(1);
+});
+
+async function failOnce() {
+  const form = await openForm();
+  await form.type('title', 'Lúa vàng lá');
+  await form.type('photos', [await keepPhoto('AAAA')]);
+  write.mockRejectedValueOnce(new FailureError('unreachable'));
+  await form.submit();
+  return form;
+}
+
+function expectOwnIdAndPhoto() {
+  const [[id, , [url]], , [lastId, title, urls]] = write.mock.calls;
+  expect([title, urls.length]).toEqual(['Lúa vàng lá', 1]);
+  expect(lastId).not.toBe(id);
+  expect(urls).not.toContain(url);
+}
+
+test('a draft whose post landed unseen and was deleted goes as a new post', async () => {
+  const form = await failOnce();
+  write.mockRejectedValueOnce(new FailureError('denied'));
+  await form.submit();
+  expect(form.result.current.failure).toBeNull();
+  expectOwnIdAndPhoto();
+});
+
+test('a draft changed after it landed unseen says so, and can then be sent', async () => {
+  const form = await failOnce();
+  write.mockRejectedValueOnce(new FailureError('conflict', 'forms.alreadySent'));
+  await form.submit();
+  expect(form.result.current.failure.fault).toBe('forms.alreadySent');
+  await form.submit();
+  expectOwnIdAndPhoto();
+});
+
+test('a photo that the server may have swept up is uploaded again', async () => {
+  const form = await failOnce();
+  const later = Date.now() + UNUSED_PHOTO_MS;
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(later);
+  await form.submit();
+  clock.mockRestore();
+  expect(phone.mediaStore.put).toHaveBeenCalledTimes(2);
+  expect(write.mock.calls[1]).toEqual(write.mock.calls[0]);
+});
+
+test("a post whose photo is still going up isn't sent as the next user", async () => {
+  phone.mediaStore.put.mockImplementationOnce(async () => {
+    setViewer({ uid: 'next', account: null });
+    return 'https://photos.example/a';
+  });
+  await failOnce();
+  expect(write).not.toHaveBeenCalled();
+});
+
+describe('a form that edits a record', () => {
+  const [a, b, c] = ['a', 'b', 'c'].map(sentPhoto);
+  const record = { title: 'Lúa OM18', photos: [a, b] };
+
+  test('follows the record when a newer copy arrives, and keeps what was typed', async () => {
+    const form = await openForm({ isEdit: true, defaults: record });
+    await form.type('title', 'Lúa OM18 khô');
+    await form.change({ defaults: { title: 'Lúa tươi', photos: [c] } });
+    await form.submit();
+    expect(write.mock.calls[0].slice(1)).toEqual(['Lúa OM18 khô', ['c']]);
+  });
+
+  test("an old draft neither undoes another phone's edit nor brings back its deleted photo", async () => {
+    const first = await openForm({ isEdit: true, defaults: record });
+    await first.type('photos', [a, b, c]);
+    first.close();
+    const second = await openForm({
+      isEdit: true,
+      defaults: { title: 'Lúa tươi', photos: [b] },
+    });
+    await second.submit();
+    expect(write.mock.calls[0].slice(1)).toEqual(['Lúa tươi', ['b', 'c']]);
+  });
+
+  test('leaves no draft when only the record changed', async () => {
+    const defaults = { title: 'Lúa tươi', photos: [] };
+    const form = await openForm({ isEdit: true, defaults: record });
+    await form.change({ defaults });
+    form.close();
+    expect((await openForm({ isEdit: true, defaults })).result.current.isRestored).toBe(
+      false,
+    );
+  });
 });

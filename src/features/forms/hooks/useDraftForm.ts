@@ -5,9 +5,11 @@ import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
 import { FailureError, photosReady, useAction, withdrawPhotos } from '@/api';
+import { useStableCallback } from '@/hooks/useStableCallback';
 
 import { createKeeper } from '../services/draftKeeper';
-import { sendDraft } from '../services/sendDraft';
+import { isSame, rebased } from '../services/rebased';
+import { sendDraft, uploadedUrls } from '../services/sendDraft';
 
 import type { Sending } from '../services/sendDraft';
 import type { Failure } from '@/types/loading';
@@ -20,6 +22,8 @@ type Options<Input, Output, Result> = {
   schema: z.ZodType<Output, Input>;
   /** Plain JSON. A choice not yet made may be left out. */
   defaults: DefaultValues<NoInfer<Input>>;
+  /** `defaults` is a stored record: each field that the user hasn't changed follows it. */
+  isEdit?: boolean;
   send(values: Output, sending: Sending): Promise<Result>;
   onSent(result: Result): void;
   /** For a chat box, where the next message follows at once. */
@@ -46,6 +50,7 @@ export function useDraftForm<Input extends FieldValues, Output, Result>({
   name,
   schema,
   defaults,
+  isEdit,
   send,
   onSent,
   keepsKeyboard,
@@ -91,10 +96,24 @@ export function useDraftForm<Input extends FieldValues, Output, Result>({
   });
   const { clearFailure } = sending;
 
+  // A draft, or the saved copy that the form opened on, may be older than another phone's edit.
+  const followRecord = useStableCallback(() => {
+    const { base } = keeper.get();
+    if (isEdit && !isSame(base, defaults)) {
+      const values = rebased(getValues(), base, defaults as Input);
+      keeper.setBase(defaults as Input);
+      if (!isSame(values, getValues())) {
+        reset(values, { keepDefaultValues: true });
+      }
+    }
+  });
+  useEffect(followRecord, [followRecord, defaults]);
+
   useEffect(() => {
     keeper.restore().then(values => {
       if (values) {
         reset(values, { keepDefaultValues: true });
+        followRecord();
         setIsRestored(true);
       }
     });
@@ -115,7 +134,7 @@ export function useDraftForm<Input extends FieldValues, Output, Result>({
       unsubscribe();
       keeper.flush();
     };
-  }, [keeper, getValues, reset, subscribe, clearFailure]);
+  }, [keeper, getValues, reset, subscribe, clearFailure, followRecord]);
 
   return {
     form,
@@ -125,9 +144,8 @@ export function useDraftForm<Input extends FieldValues, Output, Result>({
     failure: sending.failure,
     isRestored,
     discard() {
-      const { uploads, wasSent } = keeper.get();
-      withdrawPhotos(wasSent ? [] : Object.values(uploads));
-      reset();
+      withdrawPhotos(keeper.get().wasSent ? [] : uploadedUrls(keeper.get()));
+      reset(isEdit ? defaults : undefined);
       forget();
     },
   };

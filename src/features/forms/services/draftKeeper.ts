@@ -1,19 +1,23 @@
 import { changeLocal, clearLocal, currentViewer, loadLocal, newId } from '@/api';
 
-import type { LocalValue } from '@/api';
+import { isSame } from './rebased';
+
+import type { DraftPhoto, LocalValue } from '@/api';
 
 export type Draft<Values> = {
   /** Becomes the document's id, so the form lands once however often it is sent. */
   id: string;
   values: Values;
-  /** Photo addresses by photo id, for those already uploaded. */
-  uploads: Record<string, string>;
+  /** What the form held before anything was typed. */
+  base: Values;
+  /** The photos already uploaded, by id. */
+  uploads: Record<string, DraftPhoto>;
   /** A write went out, and may have landed though no answer came. */
   wasSent: boolean;
 };
 
 function newDraft<Values>(values: Values): Draft<Values> {
-  return { id: newId(), values, uploads: {}, wasSent: false };
+  return { id: newId(), values, base: values, uploads: {}, wasSent: false };
 }
 
 /** Where a form's draft is kept, for a screen that leads back to it. */
@@ -27,19 +31,19 @@ export type DraftKeeper<Values> = {
   /** Forgets the draft. Whatever is typed next starts another, with a new id. */
   clear(): Promise<void>;
   restore(): Promise<Values | null>;
+  /** The record that the form edits has changed. */
+  setBase(base: Values): void;
   saveSoon(values: Values): void;
   flush(): void;
 };
 
 const SAVE_AFTER_MS = 300;
 
-export function createKeeper<Values>(
-  name: string,
-  defaults: Values,
-): DraftKeeper<Values> {
+export function createKeeper<Values>(name: string, opening: Values): DraftKeeper<Values> {
   const stored = storedDraft<Values>(name);
   // Fixed now: the last save can come after a sign-out.
   const { uid } = currentViewer();
+  let defaults = opening;
   let draft = newDraft(defaults);
   let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -54,7 +58,7 @@ export function createKeeper<Values>(
     const isBlank =
       !next.wasSent &&
       Object.keys(next.uploads).length === 0 &&
-      JSON.stringify(next.values) === JSON.stringify(defaults);
+      isSame(next.values, defaults);
     return isBlank ? clearLocal(stored, uid) : changeLocal(stored, () => next, uid);
   }
 
@@ -71,6 +75,10 @@ export function createKeeper<Values>(
       draft = saved ?? draft;
       // A field added since the draft was saved takes its default.
       return saved && { ...defaults, ...saved.values };
+    },
+    setBase(base) {
+      defaults = base;
+      draft = { ...draft, base };
     },
     saveSoon(values) {
       draft = { ...draft, values };

@@ -62,7 +62,7 @@ test('a photo goes up once, and is taken back with a refused reply', async () =>
 
   expect(phone.mediaStore.put).toHaveBeenCalledTimes(1);
   expect(phone.mediaStore.remove.mock.calls).toEqual([
-    [`https://photos.example/${photo.id}`],
+    [`https://photos.example/a${photo.id}`],
   ]);
   expect(await stages()).toEqual([]);
 });

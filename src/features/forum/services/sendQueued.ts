@@ -21,12 +21,12 @@ import type { QueuedReply } from './replyQueue';
 import type { Failure } from '@/types/loading';
 
 async function post(reply: QueuedReply, uid: string): Promise<void> {
-  const photoUrls = await uploadPhotos(reply.photos, {
-    onUploaded: (id, url) =>
+  const photoUrls = await uploadPhotos(reply.id, reply.photos, {
+    onUploaded: sent =>
       changeQueued(
         reply.id,
         ({ photos }) => ({
-          photos: photos.map(one => (one.id === id ? { id, url } : one)),
+          photos: photos.map(one => (one.id === sent.id ? sent : one)),
         }),
         uid,
       ),
@@ -44,7 +44,12 @@ async function deliver(reply: QueuedReply, uid: string): Promise<void> {
     const failure = toFailure(error);
     if (failure.fault === fault('forms.alreadySent')) {
       // A crash left its draft behind, and the user has made another reply of it.
-      return changeQueued(reply.id, () => ({ id: newId(), stage: 'waiting' }), uid);
+      const photos = reply.photos.map(({ id }) => ({ id, url: null }));
+      return changeQueued(
+        reply.id,
+        () => ({ id: newId(), photos, stage: 'waiting' }),
+        uid,
+      );
     }
     if (failure.kind === 'denied') {
       // Most likely the topic has gone, which its screen should then say.

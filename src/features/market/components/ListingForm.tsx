@@ -27,6 +27,7 @@ const schema = listingSchema.extend({ photos: draftPhotos });
 type Props = {
   draftName: string;
   defaults: z.input<typeof schema>;
+  isEdit?: boolean;
   submitLabel: string;
   save(draftId: string, content: ListingContent): Promise<void>;
   onSaved(draftId: string): void;
@@ -35,6 +36,7 @@ type Props = {
 export function ListingForm({
   draftName,
   defaults,
+  isEdit,
   submitLabel,
   save,
   onSaved,
@@ -44,6 +46,7 @@ export function ListingForm({
     name: draftName,
     schema,
     defaults,
+    isEdit,
     async send({ photos, ...values }, { id, upload }) {
       await save(id, { ...values, photoUrls: await upload(photos) });
       return id;

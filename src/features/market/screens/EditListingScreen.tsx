@@ -33,8 +33,8 @@ export function EditListingScreen({
     const typed = listingAsTyped(listing);
     return (
       <ListingForm
-        // The saved copy may be older than an edit made on another phone.
-        key={JSON.stringify([listing.id, typed, listing.photoUrls])}
+        key={listing.id}
+        isEdit
         draftName={`listing/${listing.id}`}
         defaults={{ ...typed, photos: listing.photoUrls.map(sentPhoto) }}
         submitLabel={t('common.save')}

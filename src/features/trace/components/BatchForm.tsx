@@ -32,6 +32,7 @@ export function BatchForm({ trace }: { trace?: Trace }): ReactElement {
     name: trace ? `batch/${trace.id}` : 'batch',
     schema: batchForm,
     defaults: batchAsTyped(trace ?? { area }),
+    isEdit: trace !== undefined,
     async send({ photos, ...values }, { id, upload }) {
       const [photoUrl = null] = await upload(photos);
       return saveBatch(trace?.id ?? id, { ...values, photoUrl });

@@ -33,6 +33,7 @@ export function EventForm({ trace, event }: Props): ReactElement {
     name: `event/${trace.id}/${event?.id ?? 'new'}`,
     schema: eventForm,
     defaults: eventAsTyped(event),
+    isEdit: event !== undefined,
     send: (values, { id }) => saveEvent(trace.id, event?.id ?? id, values),
     onSent(saved) {
       showToast(t('common.saved'));

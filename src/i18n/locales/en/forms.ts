@@ -8,5 +8,5 @@ export const forms: English<'forms'> = {
   discard: 'Discard draft',
   discardTitle: 'Discard this draft?',
   alreadySent:
-    'The version before your changes was already sent, so the changes are not saved.',
+    'The version before your changes was already sent. Sending again adds this as a second one.',
 };

@@ -5,5 +5,6 @@ export const forms = {
   restored: 'Đây là bản nháp bạn viết dở lần trước.',
   discard: 'Bỏ bản nháp',
   discardTitle: 'Bỏ bản nháp này?',
-  alreadySent: 'Bản trước khi sửa đã được gửi đi rồi, nên phần vừa sửa chưa được lưu.',
+  alreadySent:
+    'Bản trước khi sửa đã được gửi đi rồi. Nếu gửi tiếp, bản này sẽ được đăng thêm.',
 };

@@ -20,6 +20,7 @@ export function CorrectionForm({ record }: { record: PriceRow }): ReactElement {
     name: `price/${record.id}`,
     schema: correctionSchema,
     defaults: { price: formatQuote(record, useLanguage()), source: record.source },
+    isEdit: true,
     send: ({ price, source }) =>
       send({ ...seriesOf(record), ...price, recordedOn: record.recordedOn, source }),
     onSent,
