@@ -14,6 +14,8 @@ const change = (member, fields) => server.write(`users/${member.id}`, fields);
 const settle = write => server.fire('accountWritten', write);
 
 describe('openAccount', () => {
+  server.testGuards('openAccount', { valid: null });
+
   test('ten calls at once make one record, one code and the claim', async () => {
     const { uid } = await server.auth.createUser({});
     const answers = await Promise.all(
