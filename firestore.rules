@@ -74,8 +74,14 @@ service cloud.firestore {
       return value is int && isNumber(value, min, max);
     }
 
+    // The same ids that the functions accept, or no editor could act on the document.
     function isId(value) {
-      return value is string && value.matches('[A-Za-z0-9_-]{1,128}');
+      return value is string && value.matches('[A-Za-z0-9_-]{1,128}') && !value.matches('__.*');
+    }
+
+    // A deleted post's id would bring its replies, likes, settled reports and chats along.
+    function isUnusedId(collection, id) {
+      return isId(id) && !exists(pathTo('usedIds', collection + '_' + id));
     }
 
     function cropIds() {
@@ -241,7 +247,7 @@ service cloud.firestore {
       }
 
       allow read: if mayReadPost();
-      allow create: if mayWrite() && isId(id) && isNewTopic(incoming());
+      allow create: if mayWrite() && isUnusedId('topics', id) && isNewTopic(incoming());
       allow delete: if mayDeletePost();
     }
 
@@ -252,7 +258,7 @@ service cloud.firestore {
       }
 
       allow read: if mayReadPost();
-      allow create: if mayWrite() && isId(id) && isNewReply(incoming());
+      allow create: if mayWrite() && isUnusedId('replies', id) && isNewReply(incoming());
       allow delete: if mayDeletePost();
     }
 
@@ -514,7 +520,7 @@ service cloud.firestore {
 
       allow get: if hasAccount()
         && (!resource.data.hidden || isUser(resource.data.sellerId) || hasRole('editor'));
-      allow create: if mayWrite() && isId(id) && isNewListing(incoming())
+      allow create: if mayWrite() && isUnusedId('listings', id) && isNewListing(incoming())
         && hasValidContent(incoming());
       allow update: if mayWrite() && isUser(resource.data.sellerId)
         && changesOnly(contentKeys().concat(['status'])) && hasValidContent(incoming())
