@@ -113,3 +113,14 @@ test('a change carries its sign, unless it rounds to nothing', () => {
   ]);
   expect(formatNumber(1234.5, 'en', 2)).toBe('1,234.5');
 });
+
+test.each(['1500.000', '1500,000đ', '1.500,000'])(
+  '%s is not read as 1,500 đồng',
+  text => {
+    const values = JSON.stringify({ text, whole: '1500000', decimal: '1500' });
+    expect(parseMoney(text)).toEqual({
+      ok: false,
+      fault: `validation.ambiguousNumber ${values}`,
+    });
+  },
+);

@@ -49,6 +49,11 @@ function readPlain(amount: string, text: string): Parsed<number> {
   if (value === null) {
     return refused('validation.notMoney', { text });
   }
+  // `1500.000` is how many people write a million and a half.
+  const whole = amount.replace(/\D/g, '');
+  if (/[.,]000$/.test(amount) && value !== Number(whole)) {
+    return refused('validation.ambiguousNumber', { text, whole, decimal: String(value) });
+  }
   // `10.00` is far more often a slip for 10.000 than ten đồng.
   return /^\d{0,3}[.,]\d{0,2}$/.test(amount)
     ? refused('validation.wholeDong', { text })
