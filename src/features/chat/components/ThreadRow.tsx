@@ -3,13 +3,14 @@ import { dayOf, formatClock } from '@duocmua/domain/dates';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { putRow } from '@/api';
 import { Avatar, Column, CountBadge, Row, Tappable, Text } from '@/components/ui';
 import { useMemberId } from '@/features/session';
 import { useAppNavigation } from '@/features/shell';
 import { useFormat } from '@/i18n';
 import { space } from '@/theme';
 
-import { keepThread } from '../services/threads';
+import { threadSource } from '../services/threads';
 
 import type { Thread } from '@duocmua/domain/chat';
 import type { ReactElement } from 'react';
@@ -25,7 +26,7 @@ export function ThreadRow({ thread }: { thread: Thread }): ReactElement {
   const day = dayOf(lastAt);
 
   function open(): void {
-    keepThread(thread);
+    putRow(threadSource, thread);
     navigation.navigate('Thread', { threadId: thread.id });
   }
 

@@ -28,6 +28,7 @@ export function AnswerForm({ question }: { question: Question }): ReactElement {
     name: answerDraft(id),
     schema: answerSchema,
     defaults: { answer: question.answer ?? '' },
+    isEdit: true,
     async send({ answer }) {
       if (state === 'open') {
         await moveQuestion('claimQuestion', id);
