@@ -14,7 +14,7 @@ import type { Firestore } from 'firebase/firestore/lite';
 import type { Functions } from 'firebase/functions';
 
 /** Lets an entry point adjust each part of Firebase once, as it is made. */
-export type FirebaseHooks = {
+type FirebaseHooks = {
   auth(auth: Auth): void;
   functions(functions: Functions): void;
   firestore(db: Firestore): void;

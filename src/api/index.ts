@@ -10,7 +10,7 @@ export {
 } from './auth';
 export { call, callWrite } from './call';
 export { openConnection } from './connection';
-export type { AppServices, FirebaseHooks } from './connection';
+export type { AppServices } from './connection';
 export {
   keepPhoto,
   photoAddress,
@@ -22,7 +22,8 @@ export type { DraftPhoto } from './drafts/keptPhotos';
 export { photosReady, whilePreparing } from './drafts/preparing';
 export { UPLOAD_DEADLINE_MS, uploadPhotos, withdrawPhotos } from './drafts/uploadPhotos';
 export { FailureError, isLinkFailure, toFailure } from './failure';
-export { fetchDoc, fetchGuardedDoc, fetchPage } from './firestore/fetch';
+export { fetchById, fetchDoc, fetchGuardedDoc, fetchPage } from './firestore/fetch';
+export { ownRows } from './firestore/ownRows';
 export { PAGE_SIZE } from './firestore/query';
 export type { Filter, Page, RowQuery } from './firestore/query';
 export { watchDoc, watchRows } from './firestore/watch';

@@ -1,3 +1,4 @@
+import { idField } from '@duocmua/domain/validation';
 import {
   collection,
   doc,
@@ -71,4 +72,9 @@ export async function fetchGuardedDoc<T>(path: string): Promise<T | null> {
     }
     throw error;
   }
+}
+
+/** An id may come from a link, so one that could name another path finds nothing. */
+export async function fetchById<T>(path: string, id: string): Promise<T | null> {
+  return idField.safeParse(id).success ? fetchGuardedDoc<T>(`${path}/${id}`) : null;
 }

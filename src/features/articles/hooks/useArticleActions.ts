@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { showToast, useConfirm } from '@/components/ui';
-import { useDeletion, useToastAction } from '@/features/shell';
+import { showToast } from '@/components/ui';
+import { useConfirmedAction, useDeletion, useToastAction } from '@/features/shell';
 
 import { deleteArticle, setStatus } from '../services/publishing';
 
@@ -12,24 +12,23 @@ type Actions = Record<'publish' | 'unpublish' | 'remove', Action<[]>>;
 
 export function useArticleActions(headline: Headline): Actions {
   const { t } = useTranslation();
-  const confirm = useConfirm();
   return {
     publish: useToastAction(async () => {
       await setStatus(headline, 'published');
       showToast(t('articles.editor.sent.published'));
     }),
-    unpublish: useToastAction(async () => {
-      const question = {
+    unpublish: useConfirmedAction(
+      {
         title: t('articles.editor.unpublishTitle'),
         text: t('articles.editor.unpublishText'),
         confirmLabel: t('articles.editor.unpublish'),
         danger: true,
-      };
-      if (await confirm(question)) {
+      },
+      async () => {
         await setStatus(headline, 'draft');
         showToast(t('articles.editor.sent.unpublished'));
-      }
-    }),
+      },
+    ),
     remove: useDeletion({ title: t('articles.editor.deleteTitle') }, () =>
       deleteArticle(headline.id),
     ),

@@ -2,7 +2,7 @@ import {
   callWrite,
   currentMember,
   defineSource,
-  fetchGuardedDoc,
+  fetchById,
   fetchPage,
   loadSource,
   patchRow,
@@ -23,13 +23,13 @@ export function inboxQuery(...filters: Filter[]): RowQuery {
 export const threadList = defineSource({
   name: 'threads',
   scope: 'personal',
-  fetch: (_none: null, cursor) => fetchPage<Thread>(inboxQuery(), cursor),
+  fetch: (_args: null, cursor) => fetchPage<Thread>(inboxQuery(), cursor),
 });
 
 export const threadSource = defineSource({
   name: 'thread',
   scope: 'personal',
-  fetch: (id: string) => fetchGuardedDoc<Thread>(`threads/${id}`),
+  fetch: (id: string) => fetchById<Thread>('threads', id),
 });
 
 // The answer never changes, so a second Contact needs no connection.

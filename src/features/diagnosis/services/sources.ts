@@ -1,6 +1,4 @@
-import { idField } from '@duocmua/domain/validation';
-
-import { currentMember, defineSource, fetchGuardedDoc, fetchPage } from '@/api';
+import { defineSource, fetchById, fetchPage, ownRows } from '@/api';
 
 import type { DraftPhoto, LocalValue } from '@/api';
 import type { Diagnosis } from '@duocmua/domain/diagnosis';
@@ -19,14 +17,7 @@ export const savedDiagnoses = defineSource({
   scope: 'personal',
   fetch: (_args: null, cursor) =>
     fetchPage<Diagnosis>(
-      {
-        path: 'diagnoses',
-        where: [
-          ['userId', '==', currentMember().id],
-          ['discardAt', '==', null],
-        ],
-        orderBy: ['createdAt', 'desc'],
-      },
+      ownRows('diagnoses', 'userId', ['discardAt', '==', null]),
       cursor,
     ),
 });
@@ -34,6 +25,5 @@ export const savedDiagnoses = defineSource({
 export const diagnosisById = defineSource({
   name: 'diagnosis',
   scope: 'personal',
-  fetch: async (id: string) =>
-    idField.safeParse(id).success ? fetchGuardedDoc<Diagnosis>(`diagnoses/${id}`) : null,
+  fetch: (id: string) => fetchById<Diagnosis>('diagnoses', id),
 });

@@ -1,7 +1,6 @@
 import { asOf } from '@duocmua/domain/experts';
-import { idField } from '@duocmua/domain/validation';
 
-import { currentMember, defineSource, fetchGuardedDoc, fetchPage } from '@/api';
+import { defineSource, fetchById, fetchPage, ownRows } from '@/api';
 
 import type { Page, RowQuery } from '@/api';
 import type { FollowUp, Question } from '@duocmua/domain/experts';
@@ -17,18 +16,13 @@ export async function fetchQuestions(
 export const myQuestions = defineSource({
   name: 'myQuestions',
   scope: 'personal',
-  fetch: (_args: null, cursor) =>
-    fetchQuestions(
-      { where: [['askerId', '==', currentMember().id]], orderBy: ['createdAt', 'desc'] },
-      cursor,
-    ),
+  fetch: (_args: null, cursor) => fetchQuestions(ownRows('questions', 'askerId'), cursor),
 });
 
 export const questionById = defineSource({
   name: 'question',
   scope: 'personal',
-  fetch: async (id: string) =>
-    idField.safeParse(id).success ? fetchGuardedDoc<Question>(`questions/${id}`) : null,
+  fetch: (id: string) => fetchById<Question>('questions', id),
 });
 
 /** The newest first, so that the first page always holds the latest word. */

@@ -1,12 +1,11 @@
 import { TOPIC_SEARCH } from '@duocmua/domain/forum';
-import { idField } from '@duocmua/domain/validation';
 
 import {
   call,
   changeLocal,
   createDoc,
   defineSource,
-  fetchGuardedDoc,
+  fetchById,
   patchRow,
   patchValue,
   putValue,
@@ -37,8 +36,7 @@ export const topicSearch = defineSearch(TOPIC_SEARCH);
 export const topicSource = defineSource({
   name: 'topic',
   scope: 'personal',
-  fetch: async (id: string) =>
-    idField.safeParse(id).success ? fetchGuardedDoc<Topic>(`topics/${id}`) : null,
+  fetch: (id: string) => fetchById<Topic>('topics', id),
 });
 
 /** The row last tapped, which stands in for its topic until the whole body comes. */

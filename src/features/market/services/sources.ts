@@ -1,7 +1,6 @@
 import { LISTING_SEARCH } from '@duocmua/domain/market';
-import { idField } from '@duocmua/domain/validation';
 
-import { call, defineSource, fetchGuardedDoc } from '@/api';
+import { call, defineSource, fetchById } from '@/api';
 import { defineSearch } from '@/features/search';
 
 import type { LocalValue } from '@/api';
@@ -25,14 +24,13 @@ export const listingSearch = defineSearch(LISTING_SEARCH);
 export const myListings = defineSource({
   name: 'myListings',
   scope: 'personal',
-  fetch: (_none: null, cursor) => call<ListMyListings>('listMyListings', { cursor }),
+  fetch: (_args: null, cursor) => call<ListMyListings>('listMyListings', { cursor }),
 });
 
 export const listingSource = defineSource({
   name: 'listing',
   scope: 'personal',
-  fetch: async (id: string) =>
-    idField.safeParse(id).success ? fetchGuardedDoc<Listing>(`listings/${id}`) : null,
+  fetch: (id: string) => fetchById<Listing>('listings', id),
 });
 
 /** The row last tapped, which stands in for its listing until the rest comes. */

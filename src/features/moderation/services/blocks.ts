@@ -8,6 +8,7 @@ import {
   defineSource,
   FailureError,
   fetchPage,
+  ownRows,
   patchRow,
   refreshSources,
   removeDoc,
@@ -20,15 +21,7 @@ import type { Block, Person } from '@duocmua/domain/moderation';
 export const myBlocks = defineSource({
   name: 'blocks',
   scope: 'personal',
-  fetch: (_args: null, cursor) =>
-    fetchPage<Block>(
-      {
-        path: 'blocks',
-        where: [['userId', '==', currentMember().id]],
-        orderBy: ['createdAt', 'desc'],
-      },
-      cursor,
-    ),
+  fetch: (_args: null, cursor) => fetchPage<Block>(ownRows('blocks', 'userId'), cursor),
 });
 
 /** The server copies a block into the account record a moment later, and screens needn't wait. */

@@ -6,8 +6,9 @@ import {
   currentMember,
   defineSource,
   FailureError,
-  fetchGuardedDoc,
+  fetchById,
   fetchPage,
+  ownRows,
   patchRow,
   patchValue,
   refreshSources,
@@ -20,21 +21,13 @@ import type { Mix, SavedMix } from '@duocmua/domain/npk';
 export const myMixes = defineSource({
   name: 'mixes',
   scope: 'personal',
-  fetch: (_none: null, cursor) =>
-    fetchPage<SavedMix>(
-      {
-        path: 'mixes',
-        where: [['userId', '==', currentMember().id]],
-        orderBy: ['createdAt', 'desc'],
-      },
-      cursor,
-    ),
+  fetch: (_args: null, cursor) => fetchPage<SavedMix>(ownRows('mixes', 'userId'), cursor),
 });
 
 export const savedMix = defineSource({
   name: 'mix',
   scope: 'personal',
-  fetch: (id: string) => fetchGuardedDoc<SavedMix>(`mixes/${id}`),
+  fetch: (id: string) => fetchById<SavedMix>('mixes', id),
 });
 
 export async function saveMix(id: string, mix: Mix): Promise<void> {

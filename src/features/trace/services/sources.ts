@@ -1,6 +1,6 @@
 import { isBatchCode } from '@duocmua/domain/trace';
 
-import { call, currentMember, defineSource, fetchPage } from '@/api';
+import { call, defineSource, fetchPage, ownRows } from '@/api';
 
 import type { Batch, GetTrace, Lookup } from '@duocmua/domain/trace';
 
@@ -8,14 +8,7 @@ export const myBatches = defineSource({
   name: 'myBatches',
   scope: 'personal',
   fetch: (_args: null, cursor) =>
-    fetchPage<Batch>(
-      {
-        path: 'batches',
-        where: [['producerId', '==', currentMember().id]],
-        orderBy: ['createdAt', 'desc'],
-      },
-      cursor,
-    ),
+    fetchPage<Batch>(ownRows('batches', 'producerId'), cursor),
 });
 
 export const traceByCode = defineSource({
