@@ -25,3 +25,7 @@ export function portsFrom(base: number): Ports {
   const entries = Object.entries(OFFSETS).map(([name, offset]) => [name, base + offset]);
   return Object.fromEntries(entries) as Ports;
 }
+
+export function originOf(port: number): string {
+  return `http://${LOOPBACK}:${port}`;
+}

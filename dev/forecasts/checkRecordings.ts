@@ -8,7 +8,7 @@ import { test } from 'node:test';
 import { adviceFor, sprayHours, sprayWindows } from '@duocmua/domain/weather';
 
 import { openMeteo } from '../../functions/src/clients/openMeteo';
-import { LOOPBACK } from '../ports';
+import { LOOPBACK, originOf } from '../ports';
 
 import type { Series } from '@duocmua/domain/weather';
 import type { AddressInfo } from 'node:net';
@@ -36,7 +36,7 @@ async function replay(name: string): Promise<Series> {
   const recording = readFileSync(path.join(folder, `${name}.json`));
   const server = createServer((_request, response) => response.end(recording));
   await once(server.listen(0, LOOPBACK), 'listening');
-  const url = `http://${LOOPBACK}:${(server.address() as AddressInfo).port}`;
+  const url = originOf((server.address() as AddressInfo).port);
   try {
     return await openMeteo({ url }).at({ lat: 0, lon: 0 });
   } finally {

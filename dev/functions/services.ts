@@ -1,7 +1,6 @@
 import { createRequire } from 'node:module';
 import path from 'node:path';
 
-import { deployedName, FUNCTIONS_REGION } from '@duocmua/domain/calls';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
@@ -12,7 +11,8 @@ import {
   smtpMailer,
 } from '../../functions/src/clients';
 import { createClassifier } from '../../functions/src/diagnosis/classifier';
-import { LOOPBACK, PROJECT_ID } from '../ports';
+import { LOOPBACK, originOf } from '../ports';
+import { sharedSettings } from '../sharedSettings';
 import { throwawayKey } from '../standIns/apple';
 import { folderBucket } from '../standIns/folderBucket';
 
@@ -23,7 +23,7 @@ type Stack = { ports: Ports; dataDir: string; clock: Clock };
 
 /** The real clients pointed at one stack's stand-ins, on the default Firebase app. */
 export function devServices({ ports, dataDir, clock }: Stack): Services {
-  const standIns = `http://${LOOPBACK}:${ports.standIns}`;
+  const standIns = originOf(ports.standIns);
   return {
     db: getFirestore(),
     auth: getAuth(),
@@ -51,9 +51,7 @@ export function devServices({ ports, dataDir, clock }: Stack): Services {
       privateKey: throwawayKey(),
     }),
     settings: {
-      photoBaseUrl: `${standIns}/photos`,
-      publicBaseUrl: `http://${LOOPBACK}:${ports.functions}/${PROJECT_ID}/${FUNCTIONS_REGION}/${deployedName('pages')}`,
-      contactEmail: 'hotro@duocmua.example',
+      ...sharedSettings(ports),
       operatorEmail: 'vanhanh@duocmua.example',
       hashKey: 'a key for local development only',
       smsDailyCap: 2000,

@@ -8,7 +8,7 @@ import {
   httpsCallable,
 } from 'firebase/functions';
 
-import { LOOPBACK, PROJECT_ID } from '../ports';
+import { LOOPBACK, originOf, PROJECT_ID } from '../ports';
 
 import type { Ports } from '../ports';
 import type { Call } from '@duocmua/domain/calls';
@@ -27,7 +27,7 @@ export function connectClient(ports: Ports): Client {
   const auth = getAuth(app);
   const db = getFirestore(app);
   const functions = getFunctions(app, FUNCTIONS_REGION);
-  connectAuthEmulator(auth, `http://${LOOPBACK}:${ports.auth}`, {
+  connectAuthEmulator(auth, originOf(ports.auth), {
     disableWarnings: true,
   });
   connectFirestoreEmulator(db, LOOPBACK, ports.firestore);

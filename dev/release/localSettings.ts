@@ -1,6 +1,6 @@
 import { deployedName } from '@duocmua/domain/calls';
 
-import { LOOPBACK } from '../ports';
+import { LOOPBACK, originOf } from '../ports';
 import { functionAddress } from '../run/functionsClient';
 import { throwawayKey } from '../standIns/apple';
 
@@ -9,7 +9,7 @@ import type { SettingValues } from '../../functions/src/clients/settings';
 import type { Layout } from '../run/layout';
 
 export function standInAddress({ ports }: Layout, name: string): string {
-  return `http://${LOOPBACK}:${ports.standIns}/${name}`;
+  return `${originOf(ports.standIns)}/${name}`;
 }
 
 /** What an operator would fill in, with every address on this machine. */

@@ -6,7 +6,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { AwsClient } from 'aws4fetch';
 
-import { LOOPBACK } from '../ports';
+import { LOOPBACK, originOf } from '../ports';
 import { requireProgram } from '../run/checks';
 import { writeJson } from '../run/emulatorConfig';
 import { fail, onStop, Problem } from '../run/lifetime';
@@ -80,7 +80,7 @@ export async function startSeaweed({ ports, dir, dataDir }: Layout): Promise<S3B
   // Its data is thrown away, so there is no clean stop to wait for.
   onStop(() => server.kill('SIGKILL') && ended);
 
-  const url = `http://${LOOPBACK}:${port}/${BUCKET}`;
+  const url = `${originOf(port)}/${BUCKET}`;
   for (let waited = 0; waited < START_SECONDS; waited++) {
     await sleep(1000);
     if (await makeBucket(url)) {

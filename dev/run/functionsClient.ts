@@ -1,13 +1,13 @@
 import { deployedName, FUNCTIONS_REGION } from '@duocmua/domain/calls';
 
-import { LOOPBACK, PROJECT_ID } from '../ports';
+import { originOf, PROJECT_ID } from '../ports';
 
 import { Problem } from './lifetime';
 
 import type { Layout } from './layout';
 
 export function functionAddress({ ports }: Layout, name: string): string {
-  return `http://${LOOPBACK}:${ports.functions}/${PROJECT_ID}/${FUNCTIONS_REGION}/${name}`;
+  return `${originOf(ports.functions)}/${PROJECT_ID}/${FUNCTIONS_REGION}/${name}`;
 }
 
 async function statusOf(layout: Layout, name: string): Promise<number> {

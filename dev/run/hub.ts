@@ -1,11 +1,11 @@
-import { LOOPBACK } from '../ports';
+import { originOf } from '../ports';
 
 import { Problem } from './lifetime';
 
 import type { Ports } from '../ports';
 
 async function ask(ports: Ports, route: string, init: RequestInit): Promise<void> {
-  const response = await fetch(`http://${LOOPBACK}:${ports.hub}${route}`, init);
+  const response = await fetch(`${originOf(ports.hub)}${route}`, init);
   const answer = await response.text();
   if (!response.ok) {
     throw new Problem(`The emulators refused ${route}: ${answer}`);

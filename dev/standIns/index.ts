@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
 
-import { LOOPBACK } from '../ports';
+import { LOOPBACK, originOf } from '../ports';
 
 import { appleRoute } from './apple';
 import { forecastRoute } from './forecast';
@@ -40,9 +40,7 @@ export async function startStandIns({
   dataDir,
   log,
 }: Options): Promise<{ close(): Promise<void> }> {
-  const mail = mailInbox(line =>
-    log(`${line}: http://${LOOPBACK}:${ports.standIns}/mail`),
-  );
+  const mail = mailInbox(line => log(`${line}: ${originOf(ports.standIns)}/mail`));
   const routes: Record<string, Route> = {
     '/apple': appleRoute(log),
     '/forecast': forecastRoute,

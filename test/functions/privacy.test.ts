@@ -1,6 +1,3 @@
-import { execFile } from 'node:child_process';
-import { promisify } from 'node:util';
-
 import { bylineOf } from '@duocmua/domain/accounts';
 import { DAY_MS } from '@duocmua/domain/dates';
 import { DELETION_GUIDE, PRIVACY_NOTICE, TERMS } from '@duocmua/domain/legal';
@@ -9,6 +6,7 @@ import { formatPhone } from '@duocmua/domain/signIn';
 import { DocumentReference } from 'firebase-admin/firestore';
 
 import { BYLINE } from '../../functions/src/core';
+import { operatorScript } from '../support/operatorScript';
 import { testPhoto } from '../support/photo';
 import { exportParts } from '../support/privacy/exportParts';
 import { setUpServer } from '../support/server';
@@ -173,17 +171,7 @@ test("the operator's script files a request, but only when confirmed", async () 
   const member = await server.makeMember();
   const { uid: id } = await server.auth.createUser({ email: 'lan@example.com' });
   const typed = formatPhone(member.phone).split(' ');
-  const script = (...args) =>
-    promisify(execFile)(
-      process.execPath,
-      [
-        '--import=tsx',
-        'deploy/requestDeletion.ts',
-        `--project=${server.db.projectId}`,
-        ...args,
-      ],
-      { env: process.env },
-    );
+  const script = operatorScript('requestDeletion', server.db.projectId);
 
   expect((await script(...typed)).stdout).toContain(member.displayName);
   expect(await askedAt(member)).toBeNull();

@@ -14,10 +14,9 @@ import {
   where,
 } from 'firebase/firestore';
 
-import { setUpRules, storedAccount } from '../support/rules';
+import { setUpRules, storedAccount, THEMSELVES } from '../support/rules';
 
 const rules = setUpRules();
-const THEMSELVES = ['owner', 'banned', 'paused', 'deleted'];
 const profile = {
   displayName: 'Cô Bảy',
   avatarUrl: 'https://photos.duocmua.example/a/b.jpg',

@@ -10,10 +10,9 @@ import {
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { doc, limit, orderBy, serverTimestamp, setDoc, where } from 'firebase/firestore';
 
-import { setUpRules } from '../support/rules';
+import { setUpRules, THEMSELVES } from '../support/rules';
 
 const rules = setUpRules();
-const THEMSELVES = ['owner', 'banned', 'paused', 'deleted'];
 const TOPIC = { targetType: 'topic', targetId: 't1' };
 
 const reportBy = (member, target = TOPIC, reason = 'spam') => ({

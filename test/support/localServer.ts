@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 
-import { LOOPBACK } from '../../dev/ports';
+import { LOOPBACK, originOf } from '../../dev/ports';
 
 import type { Answer } from '../../dev/standIns/route';
 import type { IncomingMessage } from 'node:http';
@@ -23,7 +23,7 @@ export function setUpLocalServer(): LocalServer {
   });
   beforeAll(async () => {
     await once(server.listen(0, LOOPBACK), 'listening');
-    local.url = `http://${LOOPBACK}:${(server.address() as AddressInfo).port}`;
+    local.url = originOf((server.address() as AddressInfo).port);
   });
   beforeEach(() => {
     Object.assign(local, { received: [], answers: [] });

@@ -1,7 +1,7 @@
 import { appendFileSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { LOOPBACK } from '../../dev/ports';
+import { originOf } from '../../dev/ports';
 
 import { firestoreEmulator, layout, ports } from './stack';
 import { uniqueId } from './unique';
@@ -25,7 +25,7 @@ export function forgetProjects(): void {
 
 export async function emptyProject(projectId: string): Promise<void> {
   const documents = firestoreEmulator(`${projectId}/databases/(default)/documents`);
-  const accounts = `http://${LOOPBACK}:${ports.auth}/emulator/v1/projects/${projectId}/accounts`;
+  const accounts = `${originOf(ports.auth)}/emulator/v1/projects/${projectId}/accounts`;
   for (const address of [documents, accounts]) {
     const response = await fetch(address, { method: 'DELETE' });
     const answer = await response.text();

@@ -1,4 +1,4 @@
-import { DEFAULT_BASE_PORT, LOOPBACK } from '../../dev/ports';
+import { DEFAULT_BASE_PORT, originOf } from '../../dev/ports';
 import { layoutOf } from '../../dev/run/layout';
 
 /** The tests' own stack, clear of the one that `npm run dev` starts. */
@@ -8,5 +8,5 @@ export const { ports } = layout;
 
 /** An address of the Firestore emulator's own API. */
 export function firestoreEmulator(route: string): string {
-  return `http://${LOOPBACK}:${ports.firestore}/emulator/v1/projects/${route}`;
+  return `${originOf(ports.firestore)}/emulator/v1/projects/${route}`;
 }

@@ -1,13 +1,13 @@
 import { expect } from '@playwright/test';
 
-import { LOOPBACK } from '../../../dev/ports';
+import { originOf } from '../../../dev/ports';
 import { runJobs } from '../../../dev/run/functionsClient';
 import { layout, ports } from '../stack';
 
 import type { SentSms } from '../../../dev/standIns/sms';
 
 async function listOf<T>(route: string): Promise<T[]> {
-  return (await fetch(`http://${LOOPBACK}:${ports.standIns}${route}`)).json();
+  return (await fetch(`${originOf(ports.standIns)}${route}`)).json();
 }
 
 /** Waits for the `count`th code sent to a number, given in international form. */

@@ -1,4 +1,4 @@
-import { LOOPBACK } from '../../../dev/ports';
+import { originOf } from '../../../dev/ports';
 import { FEATURES } from '../../../functions/src/features';
 import { ports } from '../stack';
 
@@ -16,19 +16,16 @@ const TRIGGERS = FEATURES.flatMap(({ triggers = {} }) => Object.entries(triggers
 /** A query with no collection's name finds every document, at any depth. */
 async function listDocuments({ db }): Promise<{ path: string; updateTime: string }[]> {
   const root = `projects/${db.projectId}/databases/(default)/documents`;
-  const response = await fetch(
-    `http://${LOOPBACK}:${ports.firestore}/v1/${root}:runQuery`,
-    {
-      method: 'POST',
-      headers: { Authorization: 'Bearer owner' },
-      body: JSON.stringify({
-        structuredQuery: {
-          from: [{ allDescendants: true }],
-          select: { fields: [{ fieldPath: '__name__' }] },
-        },
-      }),
-    },
-  );
+  const response = await fetch(`${originOf(ports.firestore)}/v1/${root}:runQuery`, {
+    method: 'POST',
+    headers: { Authorization: 'Bearer owner' },
+    body: JSON.stringify({
+      structuredQuery: {
+        from: [{ allDescendants: true }],
+        select: { fields: [{ fieldPath: '__name__' }] },
+      },
+    }),
+  });
   return (await response.json()).flatMap(({ document }) =>
     document
       ? { path: document.name.slice(root.length + 1), updateTime: document.updateTime }

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 
-import { LOOPBACK } from '../../../dev/ports';
+import { LOOPBACK, originOf } from '../../../dev/ports';
 
 import type { RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
@@ -22,7 +22,7 @@ export async function requestPage(
   await once(server.listen(0, LOOPBACK), 'listening');
   try {
     const { port } = server.address() as AddressInfo;
-    const response = await fetch(`http://${LOOPBACK}:${port}${path}`, {
+    const response = await fetch(`${originOf(port)}${path}`, {
       redirect: 'manual',
       ...init,
     });
