@@ -1,3 +1,5 @@
+import { findFocusedRoute, getPathFromState } from '@react-navigation/native';
+
 import { tabRoute } from '@/features/shell';
 
 import { SCREENS } from './features';
@@ -23,7 +25,18 @@ const tabs = TABS.map(({ name }) => [
   { initialRouteName: name, screens: pathsIn(name) },
 ]);
 
+/** A screen has the same link whichever tab it was opened in. */
+const pathOf: typeof getPathFromState = state => {
+  const route = findFocusedRoute(state);
+  const tab = TABS.find(({ name }) => tabRoute(name) === route?.name);
+  const { name, path = '' } =
+    SCREENS.find(screen => screen.name === (tab ?? route)?.name) ?? SCREENS[0];
+  const params = name === route?.name ? route.params : undefined;
+  return getPathFromState({ routes: [{ name, params }] }, { screens: { [name]: path } });
+};
+
 export const linking: LinkingOptions<{ Tabs: NavigatorScreenParams<ParamListBase> }> = {
   prefixes: ['duocmua://'],
+  getPathFromState: pathOf,
   config: { screens: { Tabs: { screens: Object.fromEntries(tabs) } } },
 };

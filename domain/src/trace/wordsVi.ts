@@ -88,6 +88,6 @@ export const vi = {
     scan: 'Quét để xem nguồn gốc',
     back: 'Xem hồ sơ lô hàng',
     advice:
-      'Mở trình đơn của trình duyệt, chọn In, khổ A4, tỉ lệ 100%. Mỗi tờ có 21 tem cỡ 63,5 × 38,1 mm.',
+      'Mở menu của trình duyệt, chọn In, khổ A4, tỉ lệ 100%. Mỗi tờ có 21 tem cỡ 63,5 × 38,1 mm.',
   },
 };

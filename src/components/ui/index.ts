@@ -83,3 +83,4 @@ export { NoRows } from './states/NoRows';
 export { PagedList } from './states/PagedList';
 export { SavedCopyBanner } from './states/SavedCopyBanner';
 export { IN_HAND, wholeList } from './states/wholeList';
+export { WayOut } from './states/WayOut';

@@ -13,7 +13,7 @@ export type Screen = {
   as: Viewer;
   /** Each `:name` stands for one of the sample data's ids. */
   link: string;
-  /** The screen on which `taps` begin; null for Home. */
+  /** The screen on which `taps` begin; null for Home, and where only a link leads. */
   from: string | null;
   taps: Target[];
   /** Appears once the screen's content has arrived. */
@@ -45,6 +45,7 @@ const ROWS: Record<Viewer, Record<string, Row>> = {
     Scan: ['/trace/scan', ['Trace', button('trace.scan')], button('trace.scanner.type')],
     PestGuide: ['/pests', inMenu('pests.title'), blast],
     Pest: ['/pests/:crop/:pest', ['PestGuide', blast], text('pests.part.prevention')],
+    NotFound: ['/*', [null], button('home.notFound.goHome')],
     About: ['/about', inMenu('legal.about'), text('legal.purpose')],
     Terms: ['/terms', inMenu('legal.terms'), text('legal.contact')],
     PrivacyNotice: ['/privacy', inMenu('legal.privacy'), text('legal.contact')],

@@ -1,3 +1,4 @@
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFailureText } from '@/i18n';
@@ -6,6 +7,7 @@ import { useAnnouncement } from '../basics/useAnnouncement';
 
 import { FAILURE_LOOKS } from './failureLooks';
 import { Guidance } from './Guidance';
+import { WayOut } from './WayOut';
 
 import type { Failure } from '@/types/loading';
 import type { ReactElement } from 'react';
@@ -24,13 +26,18 @@ export function Failed({ failure, onRetry, title, compact }: Props): ReactElemen
   const kindText = t(`failure.${failure.kind}`);
   const reason = failureText(failure);
   const headline = title ?? kindText;
+  const wayOut = useContext(WayOut);
+  const retry = onRetry && { label: t('common.retry'), onPress: onRetry };
+  const isFinal = failure.kind === 'notFound' || failure.kind === 'denied';
+  const [action, link] = isFinal && wayOut && !compact ? [wayOut, retry] : [retry];
   useAnnouncement(headline);
   return (
     <Guidance
       {...FAILURE_LOOKS[failure.kind]}
       title={headline}
       text={reason === headline ? t(`failure.advice.${failure.kind}`) : reason}
-      action={onRetry && { label: t('common.retry'), onPress: onRetry }}
+      action={action}
+      link={link}
       compact={compact}
     />
   );

@@ -1,9 +1,10 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 
-import { Guidance, Page } from '@/components/ui';
+import { Guidance, Page, WayOut } from '@/components/ui';
 import { useMemberId } from '@/features/session';
 
+import { useAppNavigation } from '../hooks/useAppNavigation';
 import { usePassesGate } from '../hooks/usePassesGate';
 
 import { ErrorBoundary } from './ErrorBoundary';
@@ -21,11 +22,19 @@ export function ScreenFrame({ gate, isTabRoot, children }: Props): ReactElement 
   const { t } = useTranslation();
   const passes = usePassesGate();
   const isGuest = useMemberId() === null;
+  const navigation = useAppNavigation();
+  const wayOut = isTabRoot
+    ? undefined
+    : { label: t('shell.leave'), onPress: () => navigation.goBack() };
   const Header = isTabRoot ? TabHeader : StackHeader;
   const header = <Header title={t(gate?.title ?? 'common.appName')} />;
 
   if (!gate || passes(gate)) {
-    return <ErrorBoundary header={header}>{children}</ErrorBoundary>;
+    return (
+      <WayOut value={wayOut}>
+        <ErrorBoundary header={header}>{children}</ErrorBoundary>
+      </WayOut>
+    );
   }
   return (
     <>
@@ -39,6 +48,7 @@ export function ScreenFrame({ gate, isTabRoot, children }: Props): ReactElement 
             tone="grey"
             title={t(`shell.onlyFor.${gate.needs}`)}
             text={t('shell.lacksRole')}
+            action={wayOut}
           />
         )}
       </Page>

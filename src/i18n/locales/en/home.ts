@@ -7,4 +7,9 @@ export const home: English<'home'> = {
     Npk: 'NPK calculator',
     Trace: 'Trace a product',
   },
+  notFound: {
+    title: 'This link doesn’t open anything',
+    text: 'Part of it may be missing or mistyped. Ask the sender for it again.',
+    goHome: 'Go to Home',
+  },
 };

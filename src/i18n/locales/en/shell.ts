@@ -16,5 +16,6 @@ export const shell: English<'shell'> = {
   signInTitle: 'Sign in to continue',
   signInReason: 'All it takes is your phone number, and it is free.',
   onlyFor: { expert: 'For experts only', editor: 'For editors only' },
-  lacksRole: 'Your account does not have this role. Go back to carry on.',
+  lacksRole: 'Your account does not have this role.',
+  leave: 'Go back',
 };

@@ -2,7 +2,7 @@ export const chat = {
   name: 'Tin nhắn',
   signInReason: 'Đăng nhập để nhắn tin với người mua và người bán.',
   none: 'Chưa có tin nhắn nào',
-  noneText: 'Mở một tin trong chợ rồi bấm “Nhắn cho người bán”.',
+  noneText: 'Mở một tin đăng trong Chợ rồi bấm “Nhắn cho người bán”.',
   browse: 'Vào chợ',
   you: 'Bạn',
   unread_other: '{{count}} tin nhắn chưa đọc',
@@ -29,7 +29,7 @@ export const chat = {
   blocking: 'Bạn đang chặn người này nên hai bên không nhắn được cho nhau.',
   hasLeft: 'Người này đã rời Được Mùa nên không nhận tin nhắn nữa.',
   fault: {
-    notOnSale: 'Tin này không còn bán nữa.',
+    notOnSale: 'Hàng này không còn bán nữa.',
     cannotMessage: 'Bạn không thể nhắn tin cho người này.',
   },
 };

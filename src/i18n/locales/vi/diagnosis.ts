@@ -1,6 +1,6 @@
 export const diagnosis = {
   title: 'Chẩn đoán sâu bệnh',
-  signInReason: 'Đăng nhập để chẩn đoán sâu bệnh từ ảnh chụp, không mất phí.',
+  signInReason: 'Đăng nhập để chẩn đoán sâu bệnh miễn phí từ ảnh chụp.',
   intro: 'Chụp chỗ cây bị bệnh',
   introText: 'Một ảnh rõ nét là đủ để máy gợi ý sâu bệnh và cách xử lý.',
   tips: {

@@ -1,6 +1,6 @@
 export const experts = {
   ask: 'Hỏi chuyên gia',
-  invite: 'Gửi kèm ảnh, không mất phí',
+  invite: 'Miễn phí, gửi kèm được ảnh',
   signInReason: 'Đăng nhập để gửi câu hỏi và được báo khi chuyên gia trả lời.',
   myQuestions: 'Câu hỏi của tôi',
   none: 'Bạn chưa hỏi câu nào',
@@ -20,7 +20,7 @@ export const experts = {
   withdraw: 'Tôi không cần hỏi nữa',
   dueBy: 'Trả lời trước {{time}}',
   heldForYou: 'Câu hỏi được giữ cho bạn đến lúc đó.',
-  progress: 'Tiến trình',
+  progress: 'Tình trạng câu hỏi',
   state: {
     open: 'Chờ chuyên gia',
     claimed: 'Chuyên gia đang xem',
@@ -43,7 +43,7 @@ export const experts = {
   releaseQuestion: {
     label: 'Trả lại',
     title: 'Trả lại câu hỏi này?',
-    text: 'Chuyên gia khác sẽ nhận được. Bản nháp của bạn vẫn còn.',
+    text: 'Chuyên gia khác có thể nhận thay bạn. Bản nháp của bạn vẫn còn.',
     confirm: 'Trả lại câu hỏi',
     done: 'Đã trả lại câu hỏi',
   },
@@ -71,7 +71,7 @@ export const experts = {
     sent: 'Đã gửi câu trả lời',
     revised: 'sửa {{age}}',
     final: 'Chuyên gia đã chốt câu trả lời',
-    unheld: 'Câu hỏi đang mở cho mọi chuyên gia. Phần bạn đã viết vẫn còn nguyên.',
+    unheld: 'Câu hỏi này chưa có ai nhận. Phần bạn đã viết vẫn còn nguyên.',
     unsent: 'Câu trả lời bạn viết dở vẫn còn trên máy.',
     openDraft: 'Mở bản nháp',
     copied: 'Đã sao chép',

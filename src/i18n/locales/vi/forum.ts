@@ -10,7 +10,7 @@ export const forum = {
   viewDetail: {
     newest: 'Bài vừa đăng lên trước',
     active: 'Bài vừa có trả lời lên trước',
-    mine: 'Mọi bài bạn đã đăng, kể cả bài bị ẩn',
+    mine: 'Mọi bài bạn đã đăng, kể cả bài đang tạm ẩn',
   },
   none: {
     atAll: 'Chưa có bài viết nào',
@@ -18,7 +18,7 @@ export const forum = {
     mine: 'Bạn chưa đăng bài nào',
   },
   startOne: 'Bấm “Đăng bài mới” để hỏi hoặc kể chuyện ruộng vườn của bạn.',
-  hidden: 'Đang bị ẩn',
+  hidden: 'Đang tạm ẩn',
 
   newTopic: 'Đăng bài mới',
   invite: 'Hỏi và chia sẻ với bà con',
@@ -31,7 +31,7 @@ export const forum = {
 
   topic: 'Bài viết',
   gone: 'Bài viết này không còn nữa',
-  goneText: 'Bài đã bị xóa hoặc đang bị ẩn để xem xét.',
+  goneText: 'Bài đã bị xóa hoặc đang tạm ẩn để xem xét.',
   seeOthers: 'Xem bài khác',
   deleteTopic: 'Xóa bài viết này?',
   deleteTopicText: 'Ảnh và mọi trả lời trong bài cũng bị xóa, không lấy lại được.',
@@ -49,13 +49,13 @@ export const forum = {
   stage: {
     waiting: 'Đang chờ gửi',
     sending: 'Đang gửi…',
-    failed: 'Không gửi được',
+    failed: 'Chưa gửi được',
     sent: 'Đã gửi',
   },
-  sendsItself: 'Tự gửi khi có mạng',
+  sendsItself: 'Sẽ tự gửi khi có mạng',
   everyoneSees: 'Bà con đã xem được',
-  closed: 'Bài viết đã bị xóa hoặc bị ẩn nên không nhận trả lời nữa.',
+  closed: 'Bài viết đã bị xóa hoặc đang tạm ẩn nên không nhận trả lời nữa.',
   someWaiting_other: '{{count}} trả lời của bạn sẽ tự gửi khi có mạng.',
-  someFailed_other: '{{count}} trả lời của bạn không gửi được.',
+  someFailed_other: '{{count}} trả lời của bạn chưa gửi được.',
   openTopic: 'Mở bài viết',
 };

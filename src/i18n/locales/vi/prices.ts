@@ -16,7 +16,7 @@ export const prices = {
     text: 'Hãy chọn vùng khác, hoặc quay lại sau.',
   },
   noMatch: {
-    title: 'Không thấy “{{text}}”',
+    title: 'Không tìm thấy “{{text}}”',
     text: 'Hãy gõ tên ngắn hơn, hoặc chọn vùng khác.',
     other: 'Tìm trong {{category}}',
   },
@@ -68,12 +68,12 @@ export const prices = {
   table: {
     title: 'Đăng bảng giá',
     label: 'Dán bảng giá vào đây',
-    hint: 'Chép từ Excel hay Google Trang tính, kèm dòng tên cột: Loại, Mặt hàng, Đơn vị, Vùng, Giá, Ngày, Nguồn.',
+    hint: 'Sao chép từ Excel hay Google Trang tính, kèm dòng tên cột: Loại, Mặt hàng, Đơn vị, Vùng, Giá, Ngày, Nguồn.',
     example:
       'Loại; Mặt hàng; Đơn vị; Vùng; Giá; Ngày; Nguồn\nPhân bón; Urê; kg; Miền Tây; 10.500; {{day}}; Đại lý Ô Môn',
-    paste: 'Dán phần vừa chép',
-    nothingCopied: 'Chưa có gì để dán. Hãy chép bảng giá trước.',
-    replaceTitle: 'Thay bảng đang có bằng phần vừa chép?',
+    paste: 'Dán phần vừa sao chép',
+    nothingCopied: 'Chưa có gì để dán. Hãy sao chép bảng giá trước.',
+    replaceTitle: 'Thay bảng đang có bằng phần vừa sao chép?',
     replace: 'Thay bảng',
   },
   sheet: {

@@ -12,7 +12,8 @@ export const shell = {
   notices: 'Thông báo',
   editorTools: 'Công cụ biên tập',
   signInTitle: 'Đăng nhập để tiếp tục',
-  signInReason: 'Chỉ cần số điện thoại, không mất phí.',
+  signInReason: 'Miễn phí, chỉ cần số điện thoại.',
   onlyFor: { expert: 'Chỉ dành cho chuyên gia', editor: 'Chỉ dành cho biên tập viên' },
-  lacksRole: 'Tài khoản của bạn không có vai trò này. Hãy quay lại trang trước.',
+  lacksRole: 'Tài khoản của bạn không có vai trò này.',
+  leave: 'Về trang trước',
 };

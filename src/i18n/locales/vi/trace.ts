@@ -30,9 +30,9 @@ export const trace = {
   addEvent: 'Ghi công việc',
   editEvent: 'Sửa công việc',
   editNamed: 'Sửa {{name}}',
-  removeEvent: 'Xóa công việc này',
-  removeTitle: 'Xóa công việc này?',
-  removeText: 'Người mua vẫn thấy nó trong nhật ký, kèm chữ “Đã gỡ”.',
+  removeEvent: 'Gỡ công việc này',
+  removeTitle: 'Gỡ công việc này?',
+  removeText: 'Người mua vẫn thấy việc này trong nhật ký, kèm chữ “Đã gỡ”.',
   form: {
     public: 'Hồ sơ này công khai',
     publicText: 'Ai có mã cũng xem được tên bạn và mọi điều bạn ghi ở đây.',

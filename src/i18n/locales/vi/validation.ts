@@ -1,5 +1,5 @@
 export const validation = {
-  invalid: 'Mục này chưa hợp lệ. Hãy xem lại.',
+  invalid: 'Mục này chưa đúng. Hãy xem lại.',
   required: 'Hãy điền mục này.',
   tooShort: 'Cần ít nhất {{min}} ký tự.',
   tooLong: 'Chỉ được tối đa {{max}} ký tự.',

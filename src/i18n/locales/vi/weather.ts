@@ -17,18 +17,18 @@ export const weather = {
     near: 'Gần {{name}}',
     coordinates: 'Tọa độ {{lat}}; {{lon}}',
     denied:
-      'Ứng dụng chưa được phép dùng vị trí. Hãy cho phép trong cài đặt, hoặc chọn tỉnh.',
+      'Ứng dụng chưa được phép dùng vị trí. Hãy cho phép trong Cài đặt, hoặc chọn tỉnh.',
     unavailable: 'Chưa tìm được vị trí. Hãy bật định vị của máy, hoặc chọn tỉnh.',
-    openSettings: 'Mở cài đặt',
+    openSettings: 'Mở Cài đặt',
   },
   sky: {
     clear: 'Trời quang',
     partlyCloudy: 'Có mây',
     overcast: 'Nhiều mây',
     fog: 'Sương mù',
-    drizzle: 'Mưa phùn',
+    drizzle: 'Mưa nhỏ',
     rain: 'Có mưa',
-    heavyRain: 'Mưa to',
+    heavyRain: 'Mưa lớn',
     showers: 'Mưa rào',
     ice: 'Băng tuyết',
     thunder: 'Mưa dông',
@@ -65,7 +65,7 @@ export const weather = {
     night: 'Đêm',
     oClock: '{{hour}}h',
     caveat:
-      'Vuốt ngang để xem tiếp, chạm một giờ để biết lý do. Đây là gợi ý theo dự báo; hãy luôn làm theo nhãn thuốc.',
+      'Vuốt ngang để xem tiếp, bấm vào một giờ để biết lý do. Đây là gợi ý theo dự báo; hãy luôn làm theo nhãn thuốc.',
     ratings: {
       good: 'phun tốt',
       caution: 'cần cân nhắc',
