@@ -1,42 +1,24 @@
 import { bylineOf } from '@duocmua/domain/accounts';
 import { DAY_MS } from '@duocmua/domain/dates';
-import { DELETION_GUIDE, PRIVACY_NOTICE, TERMS } from '@duocmua/domain/legal';
 import { DELETION_GRACE_MS } from '@duocmua/domain/privacy';
 import { formatPhone } from '@duocmua/domain/signIn';
 import { DocumentReference } from 'firebase-admin/firestore';
 
-import { BYLINE } from '../../functions/src/core';
 import { operatorScript } from '../support/operatorScript';
 import { testPhoto } from '../support/photo';
-import { exportParts } from '../support/privacy/exportParts';
+import { addSamples, samples } from '../support/privacy/samples';
 import { setUpServer } from '../support/server';
 
 jest.mock('firebase-functions/logger');
 
 const apple = { revoke: jest.fn() };
-const link = {
-  ...BYLINE,
-  exported: true,
-  purge: { blank: ['note', 'tags', 'price'], pullFrom: ['readers'] },
-  photos: ['photoUrls'],
-};
-const server = setUpServer({ apple }, [
-  { holdings: [{ collection: 'samples', links: [link] }] },
-]);
+const server = setUpServer({ apple }, [samples]);
 
 beforeEach(() => apple.revoke.mockReset());
 
 const NO_APPLE = { appleCode: null };
 const ask = member => server.call('requestDeletion', NO_APPLE, member);
 const askedAt = async ({ id }) => (await server.read(`users/${id}`)).deletionRequestedAt;
-
-async function addSamples(member, count, fields = {}) {
-  const batch = server.db.batch();
-  for (let i = 0; i < count; i++) {
-    batch.set(server.db.collection('samples').doc(), { ...bylineOf(member), ...fields });
-  }
-  await batch.commit();
-}
 
 async function makeDue(...members) {
   await Promise.all(members.map(ask));
@@ -45,57 +27,6 @@ async function makeDue(...members) {
 
 server.testGuards('requestDeletion', { valid: NO_APPLE });
 server.testGuards('cancelDeletion', { valid: null });
-server.testGuards('exportMyData', {
-  valid: null,
-  malformed: [
-    { link: 'users.referredBy', after: 'users/a' },
-    ...['', 'samples', 'samples/', 'samples/..', 'users/a', 'users/a/samples/b'].map(
-      after => ({ link: 'samples.authorId', after }),
-    ),
-  ],
-});
-
-describe('the export', () => {
-  test('holds the sign-in and the record, also of a banned account', async () => {
-    const member = await server.makeMember({ banned: true, createdAt: 0 });
-    const { records, next } = await server.call('exportMyData', null, member);
-    expect(next).toBeNull();
-    expect(
-      Object.fromEntries(records.map(each => [each.kind, each.fields])),
-    ).toMatchObject({
-      signIn: { phoneNumber: member.phone },
-      users: { displayName: member.displayName, createdAt: '1970-01-01T00:00:00.000Z' },
-    });
-  });
-
-  test('of a large account comes in small parts, with each record once', async () => {
-    const member = await server.makeMember();
-    await addSamples(member, 450, { note: 'ạ'.repeat(1000) });
-    const parts = await exportParts(server, member);
-    const paths = parts
-      .flat()
-      .filter(({ kind }) => kind === 'samples')
-      .map(({ path }) => path);
-    expect([paths.length, new Set(paths).size]).toEqual([450, 450]);
-    expect(
-      Math.max(...parts.map(part => Buffer.byteLength(JSON.stringify(part)))),
-    ).toBeLessThan(420_000);
-  });
-
-  test("gives nothing of another person's, whatever the cursor names", async () => {
-    const [member, other] = await Promise.all([server.makeMember(), server.makeMember()]);
-    await addSamples(other, 3);
-    for (const after of ['users/0', `users/${member.id}`, `users/${other.id}`]) {
-      const part = await server.call(
-        'exportMyData',
-        { link: 'users.__name__', after },
-        member,
-      );
-      expect(JSON.stringify(part)).toContain(member.referralCode);
-      expect(JSON.stringify(part)).not.toContain(other.id);
-    }
-  });
-});
 
 describe('a deletion request', () => {
   test('keeps its first date and mails the operator once, without name or number', async () => {
@@ -226,7 +157,7 @@ describe('the purge', () => {
     const member = await server.makeMember();
     const photo = { id: 'p', base64: (await testPhoto()).toString('base64') };
     await server.call('putPhoto', photo, member);
-    await addSamples(member, 450);
+    await addSamples(server, member, 450);
     await makeDue(member);
     const left = async () =>
       (await server.list('samples')).filter(({ authorId }) => authorId).length;
@@ -272,40 +203,5 @@ describe('the purge', () => {
     jest.spyOn(server.bucket, 'list').mockRejectedValueOnce(new Error('down'));
     await expect(server.runJob('purgeAccounts')).rejects.toThrow('unfinished: 1');
     expect(await server.list('users')).toHaveLength(1);
-  });
-});
-
-test.each([
-  ['/terms', TERMS],
-  ['/privacy', PRIVACY_NOTICE],
-  ['/delete-account', DELETION_GUIDE],
-])('%s is public in both languages, with the contact address', async (path, text) => {
-  for (const [query, { sections }] of [
-    ['', text.vi],
-    ['?lang=en', text.en],
-  ]) {
-    const { status, body } = await server.page(path + query);
-    expect(status).toBe(200);
-    expect(body).toContain(`mailto:${server.settings.contactEmail}`);
-    expect(
-      sections
-        .flatMap(each => each.paragraphs)
-        .filter(paragraph => !body.includes(paragraph)),
-    ).toEqual([]);
-  }
-  const outline = ({ sections }) => sections.map(each => each.paragraphs.length);
-  expect(outline(text.en)).toEqual(outline(text.vi));
-});
-
-test("an editor's export holds their acts, but not whom they concerned", async () => {
-  const editor = await server.makeMember({ roles: ['farmer', 'editor'] });
-  const { id: userId } = await server.makeMember();
-  await server.call('setBanned', { userId, isBanned: true }, editor);
-  const records = (await exportParts(server, editor)).flat();
-  expect(records.find(({ kind }) => kind === 'auditLog').fields).toEqual({
-    action: 'banned',
-    editorId: editor.id,
-    editorName: editor.displayName,
-    createdAt: expect.any(String),
   });
 });
