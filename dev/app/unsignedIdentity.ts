@@ -4,7 +4,7 @@ import type { Identity } from '@/device';
 export type ChooseEmail = (provider: 'Google' | 'Apple') => Promise<string | null>;
 
 // The Auth emulator takes a token's claims as plain JSON.
-function tokenFor(email: string): string {
+function unsignedToken(email: string): string {
   return JSON.stringify({ sub: email, email, email_verified: true });
 }
 
@@ -12,12 +12,16 @@ export function unsignedIdentity(chooseEmail: ChooseEmail): Identity {
   return {
     google: async () => {
       const email = await chooseEmail('Google');
-      return email ? { idToken: tokenFor(email) } : null;
+      return email ? { idToken: unsignedToken(email) } : null;
     },
     apple: async () => {
       const email = await chooseEmail('Apple');
       return email
-        ? { idToken: tokenFor(email), rawNonce: 'unchecked', authorizationCode: email }
+        ? {
+            idToken: unsignedToken(email),
+            rawNonce: 'unchecked',
+            authorizationCode: email,
+          }
         : null;
     },
     // No account is remembered: the chooser opens every time.

@@ -1,11 +1,11 @@
 import { formatPhone } from '@duocmua/domain/signIn';
 
+import { controlsOf } from './controls';
 import { smsCode } from './standIns';
 
 import type { Phone } from './phone';
 
-export const button = ({ page, t }: Phone, key: string) =>
-  page.getByRole('button', { name: t(key), exact: true });
+export const button = (phone: Phone, key: string) => controlsOf(phone).button(key);
 
 export const field = ({ page, t }: Phone, key: string) =>
   page.getByRole('textbox', { name: t(key) });
