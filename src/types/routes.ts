@@ -26,8 +26,11 @@ export type Gate = {
   reason?: TextKey;
 };
 
-/** `work` is what a role brings; `editor` is listed inside Editor tools. */
-export type MenuSection = 'work' | 'mine' | 'account' | 'about' | 'editor';
+/** The groups inside Editor tools. */
+export type ToolSection = 'articles' | 'prices' | 'community';
+
+/** `work` is what a role brings. */
+export type MenuSection = 'work' | 'mine' | 'account' | 'about' | ToolSection;
 
 export type ScreenEntry<Props> = {
   /** A function, so that the screen's code is evaluated only when it is opened. */

@@ -9,7 +9,7 @@ import type { SeedContext, Seeder } from '../context';
 import type { Level } from './levels';
 import type { PricePoint } from '@duocmua/domain/prices';
 
-const SOURCE = 'Giá mẫu (sample)';
+const SOURCE = 'Giá mẫu';
 const MOST_STEPS_A_MOVE = 3;
 
 /** A price that wanders back through 90 days, in round steps and at uneven intervals. */

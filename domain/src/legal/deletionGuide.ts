@@ -12,7 +12,7 @@ export const DELETION_EFFECTS: Record<Language, Effects> = {
     heading: 'Khi xóa tài khoản',
     paragraphs: [
       `Bạn có ${grace} ngày để đổi ý. Sau đó dữ liệu bị xóa hẳn, chậm nhất ${latest} ngày kể từ lúc yêu cầu.`,
-      'Sẽ bị xóa: số điện thoại, email, hồ sơ, mọi ảnh của bạn, tin rao, câu hỏi gửi chuyên gia và các mục bạn đã lưu.',
+      'Sẽ bị xóa: số điện thoại, email, hồ sơ, mọi ảnh của bạn, tin đăng, câu hỏi gửi chuyên gia và các mục bạn đã lưu.',
       'Sẽ còn lại dưới tên “Thành viên cũ”: phần chữ trong bài viết, câu trả lời, tin nhắn và các lô hàng. Nếu không muốn để lại bài viết hay lô hàng nào, hãy tự xóa trước.',
     ],
   },

@@ -26,7 +26,7 @@ export const PRIVACY_NOTICE: LegalText = {
       {
         heading: 'Ai thấy được',
         paragraphs: [
-          'Thành viên khác thấy tên, ảnh đại diện, bài viết và tin rao của bạn. Họ không thấy số điện thoại hay email, trừ khi bạn tự ghi ra. Người giới thiệu bạn thấy tên và ngày bạn tham gia.',
+          'Thành viên khác thấy tên, ảnh đại diện, bài viết và tin đăng của bạn. Họ không thấy số điện thoại hay email, trừ khi bạn tự ghi ra. Người giới thiệu bạn thấy tên và ngày bạn tham gia.',
           'Tin nhắn chỉ hiện cho hai người trong cuộc. Câu hỏi gửi chuyên gia chỉ hiện cho bạn và các chuyên gia. Biên tập viên thấy các báo cáo và tra được tài khoản để xử lý vi phạm.',
           'Ai có mã lô hàng đều xem được lô đó và tên bạn. Ai có đường dẫn của một ảnh đều mở được ảnh đó.',
         ],

@@ -29,13 +29,13 @@ export const articles: AppFeature<ArticlesRoutes> = {
       screen: () => NewArticleScreen,
       path: 'editor/write',
       gate: { needs: 'editor', title: 'articles.editor.write' },
-      menu: { section: 'editor', label: 'articles.editor.write', icon: PenLine },
+      menu: { section: 'articles', label: 'articles.editor.write', icon: PenLine },
     },
     MyArticles: {
       screen: () => MyArticlesScreen,
       path: 'editor/articles',
       gate: { needs: 'editor', title: 'articles.editor.mine' },
-      menu: { section: 'editor', label: 'articles.editor.mine', icon: Newspaper },
+      menu: { section: 'articles', label: 'articles.editor.mine', icon: Newspaper },
     },
     EditArticle: {
       screen: () => EditArticleScreen,

@@ -32,13 +32,13 @@ export const moderation: AppFeature<ModerationRoutes> = {
       screen: () => ReportQueueScreen,
       path: 'editor/reports',
       gate: { needs: 'editor', title: 'moderation.queue.title' },
-      menu: { section: 'editor', label: 'moderation.queue.title', icon: Flag },
+      menu: { section: 'community', label: 'moderation.queue.title', icon: Flag },
     },
     Members: {
       screen: () => MembersScreen,
       path: 'editor/members',
       gate: { needs: 'editor', title: 'moderation.members.title' },
-      menu: { section: 'editor', label: 'moderation.members.title', icon: UsersRound },
+      menu: { section: 'community', label: 'moderation.members.title', icon: UsersRound },
     },
     Member: {
       screen: () => MemberScreen,
@@ -49,7 +49,7 @@ export const moderation: AppFeature<ModerationRoutes> = {
       screen: () => AuditLogScreen,
       path: 'editor/log',
       gate: { needs: 'editor', title: 'moderation.audit.title' },
-      menu: { section: 'editor', label: 'moderation.audit.title', icon: ScrollText },
+      menu: { section: 'community', label: 'moderation.audit.title', icon: ScrollText },
     },
     Blocked: {
       screen: () => BlockedScreen,

@@ -13,7 +13,9 @@ export function EditorToolsScreen(): ReactElement {
     <>
       <StackHeader title={t('shell.editorTools')} />
       <Page>
-        <MenuGroup section="editor" />
+        <MenuGroup section="articles" title={t('shell.menu.articles')} />
+        <MenuGroup section="prices" title={t('shell.menu.prices')} />
+        <MenuGroup section="community" title={t('shell.menu.community')} />
       </Page>
     </>
   );

@@ -102,7 +102,7 @@ const ROWS: Record<Viewer, Record<string, Row>> = {
     ReportQueue: ['/editor/reports', inTools('moderation.queue.title'), marked('reported-post')],
     Members: ['/editor/members', inTools('moderation.members.title'), marked('member-row')],
     Member: ['/editor/members/:expert', ['Members', marked('member-row')], text('moderation.member.joined')],
-    AuditLog: ['/editor/log', inTools('moderation.audit.title'), sample(/^(Bởi|By) /)],
+    AuditLog: ['/editor/log', inTools('moderation.audit.title'), sample(/(Bởi|By) .* \d\d:\d\d/)],
   },
 };
 

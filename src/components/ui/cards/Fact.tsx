@@ -13,25 +13,21 @@ type Props = {
   icon?: LucideIcon;
 };
 
-/** A label with its value opposite. */
+/** A label with its value opposite, or below when both don't fit. */
 export function Fact({ label, value, icon }: Props): ReactElement {
   return (
-    <Row gap="md" top accessible>
-      <Row style={styles.label}>
+    <Row gap="md" wrap spread accessible style={{ rowGap: space.xxs }}>
+      <Row style={styles.shrink}>
         {icon && <Icon icon={icon} size="sm" />}
-        <Text color="inkSoft" style={styles.words}>
+        <Text color="inkSoft" style={styles.shrink}>
           {label}
         </Text>
       </Row>
-      <Text variant="bodyMedium" fill style={styles.value}>
+      <Text variant="bodyMedium" style={styles.shrink}>
         {value}
       </Text>
     </Row>
   );
 }
 
-const styles = StyleSheet.create({
-  label: { maxWidth: '55%' },
-  words: { flexShrink: 1 },
-  value: { textAlign: 'right' },
-});
+const styles = StyleSheet.create({ shrink: { flexShrink: 1 } });

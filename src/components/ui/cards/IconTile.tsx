@@ -58,5 +58,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colors.card,
   },
-  wide: { flexDirection: 'row', paddingLeft: space.md },
+  wide: { flexDirection: 'row', paddingLeft: space.sm, paddingRight: 0 },
 });

@@ -58,7 +58,7 @@ export function RowCard({
         )}
         <Row gap="xs" fill>
           <Column gap="xs" fill>
-            <Text variant="bodyMedium" numberOfLines={2}>
+            <Text variant="bodyMedium" numberOfLines={3}>
               {title}
             </Text>
             {children}

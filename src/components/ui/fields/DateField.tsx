@@ -26,7 +26,7 @@ export function DateField<Values extends FieldValues, Output>({
   ...caption
 }: FieldProps<Values, Output> & DayLimits): ReactElement {
   const { t } = useTranslation();
-  const { input, fault } = useTypedField({ control, name });
+  const { input, ...framing } = useTypedField({ control, name });
   const [isOpen, setOpen] = useState(false);
   const typed = parseDay(input.value);
   const pick = (day: Day): void => {
@@ -38,7 +38,7 @@ export function DateField<Values extends FieldValues, Output>({
       <TextBox
         {...caption}
         {...input}
-        fault={fault}
+        {...framing}
         placeholder={t('ui.date.pattern')}
         // The plain number pads have no slash.
         keyboardType={Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'phone-pad'}

@@ -10,7 +10,7 @@ export type InputFieldProps<Values extends FieldValues, Output> = Binding<
   Values,
   Output
 > &
-  Omit<TextBoxProps, 'ref' | 'value' | 'onChangeText' | 'onBlur' | 'fault'> & {
+  Omit<TextBoxProps, 'ref' | 'value' | 'onChangeText' | 'onBlur' | 'fault' | 'frame'> & {
     /** Says how the text was understood, in the hint's place. */
     echo?(typed: string): string | undefined;
   };
@@ -22,6 +22,6 @@ export function InputField<Values extends FieldValues, Output>({
   hint,
   ...box
 }: InputFieldProps<Values, Output>): ReactElement {
-  const { input, fault } = useTypedField({ control, name });
-  return <TextBox {...box} {...input} fault={fault} hint={echo?.(input.value) ?? hint} />;
+  const { input, ...framing } = useTypedField({ control, name });
+  return <TextBox {...box} {...input} {...framing} hint={echo?.(input.value) ?? hint} />;
 }

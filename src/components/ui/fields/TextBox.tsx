@@ -11,12 +11,14 @@ import { FieldFrame } from './FieldFrame';
 
 import type { Caption } from './types';
 import type { InputProps } from '../inputs/Input';
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
+import type { View } from 'react-native';
 
 export type TextBoxProps = Caption &
   Omit<InputProps, 'invalid' | 'round' | 'before' | 'style'> & {
     value: string;
     fault?: string;
+    frame?: Ref<View>;
     /** Shows a counter against this length. Longer text is kept, and counted in red. */
     limit?: number;
     prefix?: string;
@@ -38,6 +40,7 @@ export function TextBox({
   optional,
   fill,
   fault,
+  frame,
   limit,
   prefix,
   suffix,
@@ -54,6 +57,7 @@ export function TextBox({
   ) : null;
   return (
     <FieldFrame
+      ref={frame}
       label={label}
       hint={hint}
       optional={optional}

@@ -35,7 +35,8 @@ export function Row({
       gap={gap}
       style={[
         styles.row,
-        wrap && styles.wrap,
+        // Inline like the gap, which in a browser would win over a style sheet.
+        wrap && [styles.wrap, { rowGap: space.xs }],
         spread && styles.spread,
         top && styles.top,
         style,
@@ -48,7 +49,7 @@ export function Row({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'center' },
-  wrap: { flexWrap: 'wrap', rowGap: space.xs },
+  wrap: { flexWrap: 'wrap' },
   spread: { justifyContent: 'space-between' },
   top: { alignItems: 'flex-start' },
 });

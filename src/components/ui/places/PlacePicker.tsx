@@ -19,6 +19,7 @@ type Props = {
   /** Also called with a province whose part is still to be chosen. */
   onChange(place: PlaceRef): void;
   invalid?: boolean;
+  listed?: boolean;
 };
 
 /** Chooses a province, then asks which part where it lies across two price regions. */

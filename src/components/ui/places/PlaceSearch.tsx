@@ -27,10 +27,18 @@ type Props = {
   value: PlaceRef | null;
   onPick(place: PlaceRef): void;
   invalid?: boolean;
+  /** For a sheet, which has room to list every match in place of the picker. */
+  listed?: boolean;
 };
 
 /** A search field that narrows the picker, with the best matches one tap away. */
-export function PlaceSearch({ label, value, onPick, invalid }: Props): ReactElement {
+export function PlaceSearch({
+  label,
+  value,
+  onPick,
+  invalid,
+  listed,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const [typed, setTyped] = useState('');
@@ -56,9 +64,9 @@ export function PlaceSearch({ label, value, onPick, invalid }: Props): ReactElem
     <View ref={frame} collapsable={false} style={styles.parts}>
       <SearchInput label={t('ui.province.search')} value={typed} onChangeText={search} />
       {options.length === 0 && <Note tone="amber" text={t('ui.province.noMatch')} />}
-      {options.length > 0 && typed.trim() !== '' && (
+      {options.length > 0 && (listed || typed.trim() !== '') && (
         <RowGroup>
-          {options.slice(0, MOST_SUGGESTED).map(option => (
+          {options.slice(0, listed ? undefined : MOST_SUGGESTED).map(option => (
             <MenuRow
               key={option.value}
               icon={MapPin}
@@ -69,16 +77,18 @@ export function PlaceSearch({ label, value, onPick, invalid }: Props): ReactElem
           ))}
         </RowGroup>
       )}
-      <Select
-        label={label}
-        icon={MapPin}
-        placeholder={t('ui.province.choose')}
-        options={options}
-        value={value && idOf(value)}
-        valueText={value ? format.place(value) : undefined}
-        onChange={pick}
-        invalid={invalid}
-      />
+      {!listed && (
+        <Select
+          label={label}
+          icon={MapPin}
+          placeholder={t('ui.province.choose')}
+          options={options}
+          value={value && idOf(value)}
+          valueText={value ? format.place(value) : undefined}
+          onChange={pick}
+          invalid={invalid}
+        />
+      )}
     </View>
   );
 }

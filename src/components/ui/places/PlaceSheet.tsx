@@ -37,6 +37,7 @@ export function PlaceSheet({ value, onChange, onClose, ...sheet }: Props): React
         label={t('common.province')}
         value={unfinished ?? value}
         onChange={pick}
+        listed={!unfinished}
       />
     </Sheet>
   );

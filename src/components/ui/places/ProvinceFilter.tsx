@@ -40,7 +40,6 @@ export function ProvinceFilter({ value, onChange }: Props): ReactElement {
         onClose={() => setOpen(false)}
         tall
       >
-        <ProvincePicker label={t('common.province')} value={value} onChange={pick} />
         {value !== null && (
           <Button
             variant="outlined"
@@ -48,6 +47,12 @@ export function ProvinceFilter({ value, onChange }: Props): ReactElement {
             onPress={() => pick(null)}
           />
         )}
+        <ProvincePicker
+          label={t('common.province')}
+          value={value}
+          onChange={pick}
+          listed
+        />
       </Sheet>
     </>
   );

@@ -7,6 +7,7 @@ type Props = {
   value: string | null;
   onChange(province: string): void;
   invalid?: boolean;
+  listed?: boolean;
 };
 
 /** Gives the code of today's province, whichever name it was found by. */

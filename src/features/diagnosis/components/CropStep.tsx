@@ -50,7 +50,7 @@ export function CropStep({ draft, photo, picker }: Props): ReactElement {
       }
     >
       <Column gap="none">
-        <PlantPhoto photo={photo} whole />
+        <PlantPhoto photo={photo} shape="whole" />
         <Row>
           <Button
             icon={Camera}

@@ -1,9 +1,10 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 
 import { putRow } from '@/api';
-import { Card, Column, Row, Text } from '@/components/ui';
+import { Card, Column, Icon, Row, Text } from '@/components/ui';
 import { useAppNavigation } from '@/features/shell';
-import { useFormat, useLanguage } from '@/i18n';
+import { joinFacts, useFormat, useLanguage } from '@/i18n';
 
 import { diagnosisById } from '../services/sources';
 
@@ -38,10 +39,11 @@ export function DiagnosisRow({ diagnosis, photo }: Result): ReactElement {
               : results[0].name[language]}
           </Text>
           <Text variant="small" color="inkSoft">
-            {`${format.crop(crop)} · ${format.age(createdAt)}`}
+            {joinFacts(format.crop(crop), format.age(createdAt))}
           </Text>
           {!doubt && <LikelihoodPill confidence={results[0].confidence} />}
         </Column>
+        <Icon icon={ChevronRight} size="sm" color="outline" />
       </Row>
     </Card>
   );

@@ -36,7 +36,7 @@ export function Matches({ diagnosis: { crop, results }, photo }: Result): ReactE
             tone={tone}
           />
         </Row>
-        <PlantPhoto photo={photo} whole />
+        <PlantPhoto photo={photo} shape="banner" />
       </Card>
       <Note tone="amber" text={t('diagnosis.advisory')} />
       <MatchDetails crop={crop} match={best} />

@@ -7,30 +7,30 @@ import { colors, radius, size } from '@/theme';
 import type { DraftPhoto } from '@/api';
 import type { ReactElement } from 'react';
 
-/** A thumbnail, or with `whole` the full frame across the page. */
+/** Across the page, `whole` shows the full frame and `banner` its middle. */
 export function PlantPhoto({
   photo,
-  whole,
+  shape = 'thumbnail',
 }: {
   photo: DraftPhoto;
-  whole?: boolean;
+  shape?: 'thumbnail' | 'whole' | 'banner';
 }): ReactElement {
   const { t } = useTranslation();
   return (
     <DraftImage
       photo={photo}
       label={t('diagnosis.photo')}
-      fit={whole ? 'contain' : 'cover'}
-      style={whole ? styles.whole : styles.thumbnail}
+      fit={shape === 'whole' ? 'contain' : 'cover'}
+      style={shape === 'thumbnail' ? styles.thumbnail : styles.wide}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  whole: {
+  wide: {
     aspectRatio: 16 / 9,
     borderRadius: radius.card,
-    backgroundColor: colors.night,
+    backgroundColor: colors.sunken,
   },
   thumbnail: { width: size.thumbnail, height: size.thumbnail, borderRadius: radius.row },
 });

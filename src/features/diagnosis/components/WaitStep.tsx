@@ -12,7 +12,7 @@ export function WaitStep({ photo }: { photo: DraftPhoto }): ReactElement {
   const { t } = useTranslation();
   return (
     <Page>
-      <PlantPhoto photo={photo} whole />
+      <PlantPhoto photo={photo} shape="whole" />
       <Column fill role="status" style={styles.middle}>
         <BusyRing label={t('diagnosis.working')} />
         <Text variant="title">{t('diagnosis.working')}</Text>

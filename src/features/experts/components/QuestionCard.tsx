@@ -3,7 +3,7 @@ import Sprout from 'lucide-react-native/icons/sprout';
 import { AuthorLine, Card, Pill, Row, Text } from '@/components/ui';
 import { PhotoGallery } from '@/features/photos';
 import { useMemberId } from '@/features/session';
-import { useFormat } from '@/i18n';
+import { joinFacts, useFormat } from '@/i18n';
 
 import { AttachedDiagnosis } from './AttachedDiagnosis';
 import { StatePill } from './StatePill';
@@ -23,7 +23,7 @@ export function QuestionCard({ question }: { question: Question }): ReactElement
             authorAvatarUrl: question.askerAvatarUrl,
             authorIsExpert: false,
           }}
-          detail={`${format.place(question.place)} · ${format.age(question.createdAt)}`}
+          detail={joinFacts(format.place(question.place), format.age(question.createdAt))}
         />
       )}
       <Row wrap>

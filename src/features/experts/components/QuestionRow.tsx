@@ -2,7 +2,7 @@ import { asOf } from '@duocmua/domain/experts';
 import Asking from 'lucide-react-native/icons/message-circle-question-mark';
 
 import { RowCard, Text } from '@/components/ui';
-import { useFormat } from '@/i18n';
+import { joinFacts, useFormat } from '@/i18n';
 
 import { useOpenQuestion } from '../hooks/useOpenQuestion';
 
@@ -29,7 +29,7 @@ export function QuestionRow({ question, footer }: Props): ReactElement {
       onPress={() => open('Question')}
     >
       <Text variant="small" color="inkSoft">
-        {`${format.crop(crop)} · ${format.age(createdAt)}`}
+        {joinFacts(format.crop(crop), format.age(createdAt))}
       </Text>
       <StatePill state={state} />
     </RowCard>

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { AuthorLine, Card, Column, Pill, RemotePhoto, Row, Text } from '@/components/ui';
 import { useAppNavigation } from '@/features/shell';
-import { useFormat } from '@/i18n';
+import { joinFacts, useFormat } from '@/i18n';
 import { radius, size } from '@/theme';
 
 import { handOver } from '../services/topics';
@@ -48,7 +48,7 @@ export function TopicCard({ topic }: { topic: ListedTopic }): ReactElement {
     <Card onPress={open} footer={footer} testID="topic-row">
       <AuthorLine
         author={topic}
-        detail={`${format.crop(topic.crop)} · ${format.age(topic.createdAt)}`}
+        detail={joinFacts(format.crop(topic.crop), format.age(topic.createdAt))}
       />
       <Row gap="md" top>
         <Column gap="xs" fill>

@@ -5,7 +5,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { changeLocal } from '@/api';
 import { Meta, RowCard, Text } from '@/components/ui';
 import { useAppNavigation } from '@/features/shell';
-import { useFormat } from '@/i18n';
+import { joinFacts, useFormat } from '@/i18n';
 
 import { useOffer } from '../hooks/useOffer';
 import { openedListing } from '../services/sources';
@@ -53,7 +53,7 @@ export function ListingCard({ listing, managed }: Props): ReactElement {
       ) : (
         <Meta
           icon={MapPin}
-          text={`${provinceName(listing.province)} · ${format.age(listing.renewedAt)}`}
+          text={joinFacts(provinceName(listing.province), format.age(listing.renewedAt))}
         />
       )}
     </RowCard>

@@ -99,7 +99,7 @@ export function MarketPane({ market, province }: Choice): ReactElement {
         />
         <Chip
           icon={Tags}
-          label={t('market.mine')}
+          label={t('market.mineBriefly')}
           onPress={() => navigation.navigate('MyListings')}
         />
       </Row>

@@ -22,7 +22,6 @@ export function MyListingsScreen(): ReactElement {
   const listings = useList(myListings, null);
   const empty = (
     <Guidance
-      compact
       icon={Tags}
       title={t('market.noneOwn')}
       text={t('market.noneOwnText', { days: MARKET_LIMITS.lifeDays })}

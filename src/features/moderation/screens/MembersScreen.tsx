@@ -1,10 +1,20 @@
 import { MEMBER_GROUPS } from '@duocmua/domain/moderation';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { putValue, useList } from '@/api';
-import { Card, ChipGroup, Guidance, PagedList, SearchBar } from '@/components/ui';
+import {
+  Card,
+  ChipGroup,
+  Column,
+  Guidance,
+  Icon,
+  PagedList,
+  Row,
+  SearchBar,
+} from '@/components/ui';
 import { StackHeader } from '@/features/shell';
 
 import { MemberFace } from '../components/MemberFace';
@@ -29,7 +39,12 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>): ReactElem
           navigation.navigate('Member', { userId: member.id });
         }}
       >
-        <MemberFace member={member} />
+        <Row>
+          <Column fill>
+            <MemberFace member={member} />
+          </Column>
+          <Icon icon={ChevronRight} size="sm" color="outline" />
+        </Row>
       </Card>
     ),
     [navigation],

@@ -1,7 +1,7 @@
 import { isBuiltIn, kgDecimals, NUTRIENTS, usedIn } from '@duocmua/domain/npk';
 import { useTranslation } from 'react-i18next';
 
-import { useFormat } from '@/i18n';
+import { joinFacts, useFormat } from '@/i18n';
 
 import type { Grade, Mix } from '@duocmua/domain/npk';
 
@@ -24,9 +24,11 @@ export function useMixWords(): MixWords {
     kg: (kg, { totalKg }) => `${format.number(kg, kgDecimals(totalKg))}\u00a0kg`,
     title: mix => `NPK ${words.grade(mix.target)} · ${words.kg(mix.totalKg, mix)}`,
     recipe: mix =>
-      usedIn({ inputs: [...mix.inputs, { name: t('npk.filler'), kg: mix.fillerKg }] })
-        .map(({ name, kg }) => `${words.name(name)}\u00a0${words.kg(kg, mix)}`)
-        .join(' · '),
+      joinFacts(
+        ...usedIn({
+          inputs: [...mix.inputs, { name: t('npk.filler'), kg: mix.fillerKg }],
+        }).map(({ name, kg }) => `${words.name(name)} ${words.kg(kg, mix)}`),
+      ),
   };
   return words;
 }

@@ -1,8 +1,9 @@
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
 import { useList } from '@/api';
-import { Guidance, PagedList } from '@/components/ui';
+import { Guidance, InviteCard, PagedList } from '@/components/ui';
 import { StackHeader } from '@/features/shell';
 
 import { MixRow } from '../components/MixRow';
@@ -17,19 +18,24 @@ const renderRow = (saved: SavedMix): ReactElement => <MixRow saved={saved} />;
 export function MyMixesScreen({ navigation }: ScreenProps<'MyMixes'>): ReactElement {
   const { t } = useTranslation();
   const mixes = useList(myMixes, null);
-  const action = { label: t('npk.title'), onPress: () => navigation.popTo('Npk') };
   return (
     <>
       <StackHeader title={t('npk.myMixes')} />
       <PagedList
         state={mixes}
         renderRow={renderRow}
+        header={
+          <InviteCard
+            icon={Plus}
+            title={t('npk.title')}
+            onPress={() => navigation.navigate('Npk', undefined, { pop: true })}
+          />
+        }
         empty={
           <Guidance
             icon={FlaskConical}
             title={t('npk.noMixes')}
             text={t('npk.noMixesText')}
-            action={action}
           />
         }
       />

@@ -29,7 +29,10 @@ export function PhotoField<Values extends FieldValues, Output>({
       {...caption}
       {...attached.frame}
       corner={
-        <Text variant="small" color="inkFaint">{`${attached.photos.length}/${max}`}</Text>
+        <Text
+          variant="caption"
+          color="inkFaint"
+        >{`${attached.photos.length}/${max}`}</Text>
       }
     >
       <Column gap="sm">

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Pill, Row, Tappable, Text } from '@/components/ui';
 import { useAppNavigation } from '@/features/shell';
-import { useFormat, useLanguage } from '@/i18n';
+import { joinFacts, useFormat, useLanguage } from '@/i18n';
 
 import { useSeriesText } from '../hooks/useSeriesText';
 import { today } from '../services/today';
@@ -40,9 +40,9 @@ export function BoardRow({ row, brief }: Props): ReactElement {
       onPress={() => navigation.navigate('PriceHistory', { seriesId: row.id })}
     >
       <PriceLine label={name} price={row.price} muted={stale} />
-      <Row>
+      <Row top>
         <Text variant="small" color="inkSoft" fill>
-          {[unit, brief ? day : aside].filter(Boolean).join(' · ')}
+          {joinFacts(unit, brief ? day : aside)}
         </Text>
         <Change row={row} shows={brief ? 'percent' : 'amount'} muted={stale} />
       </Row>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useRead } from '@/api';
 import { Guidance, Loaded } from '@/components/ui';
-import { StackHeader } from '@/features/shell';
+import { StackHeader, useOpenTab } from '@/features/shell';
 
 import { History } from '../components/history/History';
 import { historySource } from '../services/sources';
@@ -13,6 +13,7 @@ import type { ReactElement } from 'react';
 
 export function PriceHistoryScreen({ route }: ScreenProps<'PriceHistory'>): ReactElement {
   const { t } = useTranslation();
+  const openTab = useOpenTab();
   const read = useRead(historySource, route.params.seriesId);
   return (
     <>
@@ -24,8 +25,10 @@ export function PriceHistoryScreen({ route }: ScreenProps<'PriceHistory'>): Reac
         missing={
           <Guidance
             icon={ChartLine}
+            tone="grey"
             title={t('prices.history.missing')}
             text={t('prices.history.missingText')}
+            action={{ label: t('prices.seePrices'), onPress: () => openTab('Prices') }}
           />
         }
       >

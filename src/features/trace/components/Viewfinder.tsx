@@ -51,6 +51,6 @@ const styles = StyleSheet.create({
     aspectRatio: 1,
     borderRadius: radius.sheet,
     borderWidth: 4,
-    borderColor: colors.brandBright,
+    borderColor: colors.onBrand,
   },
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Column, Row, Text } from '@/components/ui';
+import { joinFacts } from '@/i18n';
 import { size, space } from '@/theme';
 
 import { useReadingText } from '../hooks/useReadingText';
@@ -40,7 +41,7 @@ export function DayRow({ name, day, code, low, high, rain, wind }: Props): React
           <Text variant="heading">{reading('temperature', high)}</Text>
         </Row>
         <Text variant="small" color={rain ? 'blue' : 'inkSoft'}>
-          {facts.filter(Boolean).join(' · ')}
+          {joinFacts(...facts)}
         </Text>
       </Column>
     </Row>

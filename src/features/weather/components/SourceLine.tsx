@@ -23,6 +23,7 @@ export function SourceLine({ outlook }: { outlook: Outlook }): ReactElement {
         variant={isOld ? 'captionStrong' : 'caption'}
         color={isOld ? 'amber' : 'inkSoft'}
         fill
+        style={styles.age}
       >
         {t('ui.updated', { age: format.age(fetchedAt, now) })}
       </Text>
@@ -37,6 +38,7 @@ export function SourceLine({ outlook }: { outlook: Outlook }): ReactElement {
 
 const styles = StyleSheet.create({
   line: { paddingHorizontal: space.lg },
+  age: { paddingVertical: space.sm },
   link: { justifyContent: 'center' },
   underlined: { textDecorationLine: 'underline' },
 });

@@ -6,7 +6,7 @@ export const account: English<'account'> = {
     phone: 'Phone number',
     phoneHint:
       'We will text a code to this number. If you have no account yet, start here too.',
-    phoneExample: 'Such as 0912 345 678',
+    phoneExample: 'e.g. 0912 345 678',
     sendCode: 'Text me a code',
     or: 'or',
     google: 'Continue with Google',
@@ -46,7 +46,7 @@ export const account: English<'account'> = {
     edit: 'Edit profile',
     name: 'Display name',
     nameHint: 'People see this name on what you post.',
-    nameExample: 'Such as Nguyễn Văn Ba',
+    nameExample: 'e.g. Nguyễn Văn Ba',
     avatar: 'Profile photo',
     changeAvatar: 'Change',
     removeAvatar: 'Remove',

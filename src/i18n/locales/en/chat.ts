@@ -19,7 +19,7 @@ export const chat: English<'chat'> = {
     delivery: 'Do you deliver?',
   },
   progress: {
-    waiting: 'Sends itself once online',
+    waiting: 'Sends itself when online',
     sending: 'Sending',
     failed: 'Not sent',
     sent: 'Sent',

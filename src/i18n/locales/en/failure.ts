@@ -18,7 +18,7 @@ export const failure: English<'failure'> = {
     unreachable: 'The signal may be weak. Wait a moment, then try again.',
     signedOut: 'Open the menu on Home to sign in.',
     denied: 'It may be hidden, or belong to another account.',
-    notFound: 'It may have been deleted. Go back to see the rest.',
+    notFound: 'It may have been deleted, or the link is wrong.',
     invalid: 'Check the details, then try again.',
     conflict: 'Try again to see the latest version.',
     rateLimited: 'Wait a while, then try again.',

@@ -25,7 +25,7 @@ export const forum: English<'forum'> = {
   newTopic: 'New topic',
   invite: 'Ask or share with farmers',
   title: 'Title',
-  titleExample: 'e.g. Yellow leaves on 30-day rice',
+  titleExample: 'e.g. Yellow rice leaves',
   body: 'Details',
   bodyExample: 'The variety, its age, when it began, what you have applied…',
   post: 'Post topic',

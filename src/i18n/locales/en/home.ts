@@ -2,7 +2,7 @@ import type { English } from '../../types';
 
 export const home: English<'home'> = {
   shortcuts: {
-    Diagnose: 'Diagnose a\u00a0crop',
+    Diagnose: 'Diagnose a\u00a0plant',
     Ask: 'Ask an expert',
     Npk: 'NPK calculator',
     Trace: 'Trace a product',

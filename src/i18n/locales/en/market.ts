@@ -16,10 +16,10 @@ export const market: English<'market'> = {
     producers: 'Growers seeking contracts',
   },
   example: {
-    supplies: 'E.g. OM18 rice seed, 40 kg sacks',
-    wholesale: 'E.g. ST25 rice in bulk',
-    produce: 'E.g. Fresh paddy, cut next week',
-    producers: 'E.g. 20 ha of mango for contract',
+    supplies: 'e.g. OM18 rice seed',
+    wholesale: 'e.g. ST25 rice in bulk',
+    produce: 'e.g. Fresh OM18 paddy',
+    producers: 'e.g. 20 ha of mango',
   },
   unit: {
     kg_one: 'kg',
@@ -79,6 +79,7 @@ export const market: English<'market'> = {
   submit: 'Post',
   posted: 'Listing posted',
   mine: 'My listings',
+  mineBriefly: 'Mine',
   noneOwn: 'You have no listings yet',
   noneOwnText:
     'Posting is free. A listing shows for {{days}} days, and you can renew it.',

@@ -91,7 +91,7 @@ export const moderation: English<'moderation'> = {
   group: { expert: 'Expert', editor: 'Editor', banned: 'Banned' },
   members: {
     title: 'Members',
-    search: 'Name, phone number or code',
+    search: 'Name, phone or code',
     empty: 'Nobody is in this group',
     noMatch: 'Nobody was found',
     howToFind:

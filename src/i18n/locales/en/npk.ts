@@ -17,7 +17,7 @@ export const npk: English<'npk'> = {
   addFertilizer: 'Add another fertilizer',
   editFertilizer: 'Edit price and grade: {{name}}',
   fertilizerName: 'Name',
-  nameExample: 'For example: Fused phosphate',
+  nameExample: 'e.g. Fused phosphate',
   bagPrice: 'Price of a bag',
   priceHint: 'May be left blank',
   bagKg: 'A bag weighs',

@@ -3,7 +3,7 @@ import type { English } from '../../types';
 export const pests: English<'pests'> = {
   title: 'Pest guide',
   detail: 'Compare the signs, even offline',
-  search: 'Search by name or symptom',
+  search: 'Name or symptom',
   bySymptom: 'With similar symptoms',
   none: 'Nothing matches',
   noneText: 'Try other words or another crop, or ask an expert.',

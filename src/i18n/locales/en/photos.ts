@@ -4,7 +4,7 @@ export const photos: English<'photos'> = {
   label: 'Photos',
   add: 'Add a photo',
   take: 'Take photo',
-  choose: 'Choose photo',
+  choose: 'Pick photo',
   preparing: 'Preparing the photo…',
   numbered: 'Photo {{position}} of {{total}}',
   view: 'View photo {{position}} of {{total}}',

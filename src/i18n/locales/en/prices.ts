@@ -60,10 +60,10 @@ export const prices: English<'prices'> = {
     correctTitle: 'Correct the price',
     correctHint:
       'If the date, region or item is wrong, delete this price and enter it again.',
-    itemPlaceholder: 'Example: Urea, Cà Mau',
-    unitPlaceholder: 'Examples: kg, 50 kg bag, tonne, chục',
+    itemPlaceholder: 'e.g. Urea, Cà Mau',
+    unitPlaceholder: 'e.g. kg, 50 kg bag, tonne, chục',
     priceHint: 'One price, or a range such as 5,900 - 6,000',
-    sourcePlaceholder: 'Example: An Giang trade office',
+    sourcePlaceholder: 'e.g. An Giang trade office',
     submit: 'Publish',
     confirmTitle: 'Publish this price anyway?',
     confirm: 'Yes, publish',

@@ -26,7 +26,7 @@ export const ui: English<'ui'> = {
     weekdays: 'Mo Tu We Th Fr Sa Su',
   },
   province: {
-    search: 'Type a present or former name',
+    search: 'Search, old names too',
     choose: 'Choose from the list',
     all: 'All provinces',
     noMatch: 'No province has that name. Check what you typed.',

@@ -15,14 +15,14 @@ export const weather: English<'weather'> = {
   place: {
     prompt: 'Where is your farm?',
     why: 'See its weather and the good hours to spray.',
-    locate: 'My position',
+    locate: 'My location',
     pick: 'Pick province',
     near: 'Near {{name}}',
     coordinates: 'Position {{lat}}, {{lon}}',
     denied:
-      'Location access is off for this app. Allow it in settings, or pick a province.',
-    unavailable: 'Your position wasn’t found. Turn location on, or pick a province.',
-    openSettings: 'Open settings',
+      'Location access is off for this app. Allow it in Settings, or pick a province.',
+    unavailable: 'Your location wasn’t found. Turn it on, or pick a province.',
+    openSettings: 'Open Settings',
   },
   sky: {
     clear: 'Clear',

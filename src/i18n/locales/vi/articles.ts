@@ -23,7 +23,7 @@ export const articles = {
     },
     bookmarks: {
       title: 'Bạn chưa lưu bài nào',
-      text: 'Mở một bài rồi chạm dấu lưu ở góc trên để đọc lại cả khi không có mạng.',
+      text: 'Mở một bài rồi bấm dấu lưu ở góc trên để đọc lại cả khi không có mạng.',
     },
     guest: {
       title: 'Lưu bài để đọc ngoài đồng',
@@ -35,7 +35,7 @@ export const articles = {
     },
   },
   editor: {
-    mine: 'Bài viết của tôi',
+    mine: 'Bài đã soạn',
     write: 'Viết bài mới',
     writeText: 'Tin tức hoặc kỹ thuật',
     edit: 'Sửa bài',

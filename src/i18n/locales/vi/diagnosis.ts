@@ -30,7 +30,7 @@ export const diagnosis = {
   },
   advisory:
     'Kết quả chỉ để tham khảo, máy có thể nhầm. Hãy so với cây thật hoặc hỏi chuyên gia trước khi mua thuốc.',
-  readMore: 'Cách phân biệt và phòng ngừa',
+  readMore: 'Phân biệt và phòng ngừa',
   others: 'Khả năng khác',
   askExpert: 'Hỏi chuyên gia kèm ảnh này',
   save: 'Lưu kết quả',

@@ -1,6 +1,6 @@
 export const experts = {
   ask: 'Hỏi chuyên gia',
-  invite: 'Miễn phí, gửi kèm được ảnh',
+  invite: 'Miễn phí, có kèm ảnh',
   signInReason: 'Đăng nhập để gửi câu hỏi và được báo khi chuyên gia trả lời.',
   myQuestions: 'Câu hỏi của tôi',
   none: 'Bạn chưa hỏi câu nào',
@@ -37,7 +37,7 @@ export const experts = {
   next: {
     open: { title: 'Chờ chuyên gia nhận', detail: 'Có trả lời, bạn sẽ được báo.' },
     claimed: { title: 'Chờ câu trả lời', detail: 'Dự kiến trước {{time}}' },
-    answered: { title: 'Bạn xác nhận đã xong', detail: 'Tự đóng lúc {{time}}' },
+    answered: { title: 'Chờ bạn xác nhận đã xong', detail: 'Tự đóng lúc {{time}}' },
   },
   claimQuestion: { label: 'Nhận trả lời', done: 'Đã chuyển vào mục “Đã nhận”' },
   releaseQuestion: {

@@ -1,5 +1,5 @@
 export const forms = {
-  checkFields: 'Hãy sửa những ô có viền đỏ.',
+  checkFields: 'Hãy sửa những mục báo đỏ.',
   uploading: 'Đang gửi ảnh… {{percent}}%',
   kept: 'Bản nháp vẫn còn trên máy. Bạn có thể gửi lại sau.',
   restored: 'Đây là bản nháp bạn viết dở lần trước.',

@@ -21,7 +21,7 @@ export const forum = {
   hidden: 'Đang tạm ẩn',
 
   newTopic: 'Đăng bài mới',
-  invite: 'Hỏi và chia sẻ với bà con',
+  invite: 'Hỏi đáp cùng bà con',
   title: 'Tiêu đề',
   titleExample: 'Ví dụ: Lúa 30 ngày bị vàng lá',
   body: 'Nội dung',

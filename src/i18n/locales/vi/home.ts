@@ -1,9 +1,9 @@
 export const home = {
   shortcuts: {
-    Diagnose: 'Chẩn đoán sâu bệnh',
-    Ask: 'Hỏi chuyên\u00a0gia',
-    Npk: 'Trộn phân NPK',
-    Trace: 'Truy xuất nguồn gốc',
+    Diagnose: 'Chẩn đoán\nsâu bệnh',
+    Ask: 'Hỏi\nchuyên gia',
+    Npk: 'Trộn phân\nNPK',
+    Trace: 'Truy xuất\nnguồn gốc',
   },
   notFound: {
     title: 'Không mở được đường dẫn này',

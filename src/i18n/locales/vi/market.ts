@@ -8,16 +8,16 @@ export const market = {
     producers: 'Nhà sản xuất',
   },
   purpose: {
-    supplies: 'Giống, phân bón, máy móc',
+    supplies: 'Giống, phân, máy móc',
     wholesale: 'Lô lớn của vựa, đại lý',
     produce: 'Hàng tại ruộng, tại vườn',
     producers: 'Nông hộ, HTX tìm đầu ra',
   },
   example: {
-    supplies: 'Ví dụ: Lúa giống OM18, bao 40 kg',
+    supplies: 'Ví dụ: Lúa giống OM18',
     wholesale: 'Ví dụ: Gạo ST25 giá sỉ',
     produce: 'Ví dụ: Lúa tươi cắt tuần sau',
-    producers: 'Ví dụ: 20 ha xoài cần bao tiêu',
+    producers: 'Ví dụ: Xoài cần bao tiêu',
   },
   unit: {
     kg_other: 'kg',
@@ -67,6 +67,7 @@ export const market = {
   submit: 'Đăng tin',
   posted: 'Đã đăng tin',
   mine: 'Tin đăng của tôi',
+  mineBriefly: 'Tin của tôi',
   noneOwn: 'Bạn chưa đăng tin nào',
   noneOwnText: 'Đăng tin miễn phí. Mỗi tin hiện trong {{days}} ngày và có thể gia hạn.',
   edit: 'Sửa tin đăng',

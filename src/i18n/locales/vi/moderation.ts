@@ -62,7 +62,7 @@ export const moderation = {
       topics: 'Bài viết',
       replies: 'Câu trả lời',
       questions: 'Câu hỏi',
-      followUps: 'Lời nhắn về câu hỏi',
+      followUps: 'Tin nhắn về câu hỏi',
       listings: 'Tin đăng',
       messages: 'Tin nhắn',
       reports: 'Báo cáo',

@@ -23,7 +23,7 @@ export const npk = {
     'Chất độn là cát khô hoặc đất bột, không có dinh dưỡng, chỉ để đủ cân và dễ rải đều. Không dùng vôi hay tro.',
   cost: 'Tiền phân',
   noCost:
-    'Muốn biết tiền phân, hãy bấm cây bút cạnh từng loại phân trong bảng tính và nhập giá.',
+    'Muốn biết tiền phân, hãy bấm hình cây bút ở mục “Phân bạn đang có” rồi nhập giá.',
   reached: 'Hàm lượng đạt được',
   onTarget: 'Đúng',
   short: 'Thiếu {{points}} điểm %',
@@ -46,7 +46,7 @@ export const npk = {
   myMixes: 'Công thức NPK',
   savedMix: 'Công thức đã lưu',
   savedAt: 'Lưu lúc {{time}}',
-  reopen: 'Mở trong bảng tính',
+  reopen: 'Dùng lại công thức này',
   deleteTitle: 'Xóa công thức này?',
   noMixes: 'Chưa lưu công thức nào',
   noMixesText: 'Tính một mẻ trộn rồi bấm Lưu để vụ sau dùng lại.',

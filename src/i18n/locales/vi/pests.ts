@@ -1,7 +1,7 @@
 export const pests = {
   title: 'Sổ tay sâu bệnh',
   detail: 'Tự so dấu hiệu, không cần mạng',
-  search: 'Tìm tên bệnh hoặc dấu hiệu',
+  search: 'Tìm bệnh, dấu hiệu',
   bySymptom: 'Có dấu hiệu giống',
   none: 'Không có mục nào khớp',
   noneText: 'Hãy thử từ khác, chọn cây khác, hoặc hỏi chuyên gia.',

@@ -60,7 +60,7 @@ export const prices = {
     itemPlaceholder: 'Ví dụ: Urê Cà Mau',
     unitPlaceholder: 'Ví dụ: kg, bao 50 kg, tấn, chục',
     priceHint: 'Một giá, hoặc một khoảng như 5.900 - 6.000',
-    sourcePlaceholder: 'Ví dụ: Sở Công Thương An Giang',
+    sourcePlaceholder: 'Ví dụ: Đại lý Ô Môn',
     submit: 'Đăng giá',
     confirmTitle: 'Vẫn đăng giá này?',
     confirm: 'Vẫn đăng',

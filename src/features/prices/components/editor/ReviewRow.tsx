@@ -3,7 +3,7 @@ import { formatQuote } from '@duocmua/domain/prices';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui';
-import { useLanguage } from '@/i18n';
+import { joinFacts, useLanguage } from '@/i18n';
 
 import { useConcernText } from '../../hooks/useConcernText';
 import { useSeriesText } from '../../hooks/useSeriesText';
@@ -25,9 +25,9 @@ export function ReviewRow({ line }: { line: ReviewLine }): ReactElement {
     <View accessible style={rowStyles.row}>
       <PriceLine label={name} price={record.price} />
       <Text variant="small" color="inkSoft">
-        {[unit, range, region, formatDay(record.recordedOn), record.source]
-          .filter(Boolean)
-          .join(' · ')}
+        {joinFacts(unit, range)}
+        {'\n'}
+        {joinFacts(region, formatDay(record.recordedOn), record.source)}
       </Text>
       {line.kind !== 'rest' && (
         <Text variant="smallMedium" color="amber">

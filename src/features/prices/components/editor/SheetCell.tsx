@@ -30,8 +30,8 @@ export function SheetCell({ row, control }: Props): ReactElement {
   return (
     <View style={rowStyles.row}>
       <TextBox
-        label={itemName(row.item, language)}
-        suffix={`₫/${unitName(row.unit, language)}`}
+        label={`${itemName(row.item, language)} (${unitName(row.unit, language)})`}
+        suffix="₫"
         value={text}
         onChangeText={field.onChange}
         onFocus={() => setIsTyping(true)}

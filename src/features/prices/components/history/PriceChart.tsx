@@ -2,33 +2,34 @@ import { daysBetween, formatDay, shiftDay } from '@duocmua/domain/dates';
 import { CHART_SECTIONS, chartScale, extremesOf } from '@duocmua/domain/prices';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 
 import { Row, Text } from '@/components/ui';
 import { useFormat } from '@/i18n';
-import { colors, space, typeScale } from '@/theme';
+import { colors, space } from '@/theme';
 
 import type { PricePoint } from '@duocmua/domain/prices';
 import type { ReactElement } from 'react';
 
 const HEIGHT = 150;
-const DIGIT_WIDTH = 7.5;
+const SECTION = HEIGHT / CHART_SECTIONS;
+// The library leaves this much above the highest line.
+const HEADROOM = 10;
 const EDGE = space.sm;
 
 /** Two points or more, oldest first, each as far from the next as their dates are. */
 export function PriceChart({ points }: { points: PricePoint[] }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(0);
+  const [axisWidth, setAxisWidth] = useState(0);
   const [first, last] = [points[0], points[points.length - 1]];
   const { lowest, highest } = extremesOf(points);
   const { floor, step } = chartScale(lowest.price, highest.price);
   const levels = Array.from({ length: CHART_SECTIONS + 1 }, (_, at) =>
     format.number(floor + at * step),
   );
-  const axisWidth = levels[CHART_SECTIONS].length * DIGIT_WIDTH * fontScale + space.xs;
   const days = daysBetween(first.recordedOn, last.recordedOn);
   const dayWidth = (width - axisWidth - 2 * EDGE) / days;
   const data = points.map((point, at) => ({
@@ -52,7 +53,19 @@ export function PriceChart({ points }: { points: PricePoint[] }): ReactElement {
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
     >
       <View style={styles.plot}>
-        {width > 0 && (
+        <View
+          style={styles.axis}
+          onLayout={event => setAxisWidth(event.nativeEvent.layout.width)}
+        >
+          {levels.map(level => (
+            <View key={level} style={styles.level}>
+              <Text variant="caption" color="inkSoft">
+                {level}
+              </Text>
+            </View>
+          ))}
+        </View>
+        {width > 0 && axisWidth > 0 && (
           <LineChart
             areaChart
             disableScroll
@@ -63,9 +76,8 @@ export function PriceChart({ points }: { points: PricePoint[] }): ReactElement {
             endSpacing={EDGE}
             noOfSections={CHART_SECTIONS}
             maxValue={step * CHART_SECTIONS}
-            yAxisLabelTexts={levels}
-            yAxisLabelWidth={axisWidth}
-            yAxisTextStyle={styles.level}
+            hideYAxisText
+            yAxisLabelWidth={0}
             yAxisThickness={0}
             xAxisColor={colors.lineStrong}
             xAxisLabelsHeight={0}
@@ -94,6 +106,16 @@ export function PriceChart({ points }: { points: PricePoint[] }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  plot: { height: HEIGHT + space.xl, pointerEvents: 'none' },
-  level: { ...typeScale.caption, color: colors.inkSoft },
+  plot: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    height: HEIGHT + space.xl,
+    pointerEvents: 'none',
+  },
+  axis: {
+    flexDirection: 'column-reverse',
+    marginTop: HEADROOM - SECTION / 2,
+    paddingRight: space.xs,
+  },
+  level: { height: SECTION, alignItems: 'flex-end', justifyContent: 'center' },
 });
