@@ -16,7 +16,7 @@ type Props = {
 /** A label with its value opposite, or below when both don't fit. */
 export function Fact({ label, value, icon }: Props): ReactElement {
   return (
-    <Row gap="md" wrap spread accessible style={{ rowGap: space.xxs }}>
+    <Row gap="md" wrap spread accessible>
       <Row style={styles.shrink}>
         {icon && <Icon icon={icon} size="sm" />}
         <Text color="inkSoft" style={styles.shrink}>
