@@ -9,6 +9,7 @@ import { portsFrom } from '../ports';
 
 import { fixAnswer, withFixedAnswers } from './fixedAnswers';
 import { withReadCounts } from './readCounts';
+import { readMessagesBeforeRequests } from './requestOrder';
 import { devServices } from './services';
 
 import type { Services } from '../../functions/src/core';
@@ -18,6 +19,7 @@ const options = { region: FUNCTIONS_REGION };
 // The emulator runs every function in one process, so they all see this.
 let aheadMs = 0;
 
+readMessagesBeforeRequests();
 initializeApp();
 
 let services: Services;
