@@ -260,3 +260,14 @@ test("an expert's export holds their answer, and nothing of the asker's", async 
     [answer, text, asker.id, 'askerName'].filter(mark => file.includes(mark)),
   ).toEqual([answer]);
 });
+
+test("a purged asker's words leave the expert's notices", async () => {
+  const { id } = await makeQuestion(db, asker, { asked: 2, claimed: 1, by: mai });
+  const followUp = { ...bylineOf(asker), questionId: id, createdAt: new Date() };
+  await server.fire('followUpWritten', await server.write('followUps/f', followUp));
+  expect((await server.read(`users/${mai.id}`)).unreadNotices).toBe(1);
+
+  await server.fire('questionWritten', await server.write(`questions/${id}`, null));
+  expect(await server.list('notices')).toEqual([]);
+  expect((await server.read(`users/${mai.id}`)).unreadNotices).toBe(0);
+});

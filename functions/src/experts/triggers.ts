@@ -1,7 +1,7 @@
 import { asOf } from '@duocmua/domain/experts';
 
 import { deleteAll, fromSnapshot, trigger } from '../core';
-import { notify } from '../notices';
+import { notify, withdrawNotices } from '../notices';
 import { removePhotos } from '../photos';
 
 import { questionRef } from './store';
@@ -29,6 +29,7 @@ export const questionWritten = trigger<Question>(
         context.db.collection('followUps').where('questionId', '==', before.id),
       );
       await removePhotos(context, before.askerId, before.photoUrls);
+      await withdrawNotices(context.db, about(before).target);
     }
     if (!before || !after) {
       return;

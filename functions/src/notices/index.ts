@@ -4,6 +4,7 @@ import { sweepNotices } from './sweepNotices';
 import type { Feature } from '../core';
 
 export { notify } from './notify';
+export { withdrawNotices } from './withdrawNotices';
 
 export const notices: Feature = {
   callables: [markNoticesRead],

@@ -1,7 +1,9 @@
 import { idField } from '@duocmua/domain/validation';
 import { z } from 'zod';
 
-import { accountRef, callable, DOCUMENT_ID, pagesOf, recount } from '../core';
+import { callable, DOCUMENT_ID, pagesOf } from '../core';
+
+import { recountUnread, unreadNotices } from './unread';
 
 import type { MarkNoticesRead } from '@duocmua/domain/notices';
 import type { Query } from 'firebase-admin/firestore';
@@ -28,16 +30,12 @@ export const markNoticesRead = callable<MarkNoticesRead>({
   ]),
   limit: { max: 120, per: 'minute' },
   async handle(input, { db, uid }) {
-    const unread = db
-      .collection('notices')
-      .where('userId', '==', uid)
-      .where('isRead', '==', false);
-    for await (const page of pagesOf(chosen(unread, input))) {
+    for await (const page of pagesOf(chosen(unreadNotices(db, uid), input))) {
       const batch = db.batch();
       page.forEach(({ ref }) => batch.update(ref, { isRead: true }));
       await batch.commit();
     }
-    await recount(accountRef(db, uid), 'unreadNotices', unread);
+    await recountUnread(db, uid);
     return null;
   },
 });
