@@ -7,4 +7,5 @@ export type {
   TakeDownArticle,
   Teaser,
 } from './article';
+export type { ListBookmarks } from './bookmarks';
 export { insertPicture, namePictures, pictureName, placePictures } from './pictures';

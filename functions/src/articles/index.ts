@@ -1,4 +1,5 @@
 import { takeDownArticle } from './takeDownArticle';
+import { listBookmarks } from './listBookmarks';
 import { articleBodyWritten, articleWritten } from './triggers';
 
 import type { Feature, Holding } from '../core';
@@ -12,7 +13,7 @@ const byEditor = (collection: string, photoField: string): Holding => ({
 });
 
 export const articles: Feature = {
-  callables: [takeDownArticle],
+  callables: [listBookmarks, takeDownArticle],
   triggers: { articleWritten, articleBodyWritten },
   holdings: [
     byEditor('articles', 'coverUrl'),

@@ -5,20 +5,17 @@ import { Guidance, PagedList } from '@/components/ui';
 import { useMemberId } from '@/features/session';
 import { useAppNavigation } from '@/features/shell';
 
+import { useBookmarks } from '../hooks/useBookmarks';
+
 import { renderTeaser } from './TeaserRow';
 
-import type { ListState } from '@/types/loading';
-import type { Teaser } from '@duocmua/domain/articles';
 import type { ReactElement } from 'react';
 
-export function BookmarksPane({
-  bookmarked,
-}: {
-  bookmarked: ListState<Teaser>;
-}): ReactElement {
+export function BookmarksPane(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isGuest = useMemberId() === null;
+  const bookmarks = useBookmarks();
   const signIn = {
     label: t('common.signIn'),
     onPress: () => navigation.navigate('SignIn'),
@@ -26,7 +23,7 @@ export function BookmarksPane({
   const reader = isGuest ? 'guest' : 'bookmarks';
   return (
     <PagedList
-      state={bookmarked}
+      state={bookmarks}
       renderRow={renderTeaser}
       divided
       empty={

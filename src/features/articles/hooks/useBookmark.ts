@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { useRead } from '@/api';
+import { useLocal, useRead } from '@/api';
 import { showToast } from '@/components/ui';
 import { useMemberId } from '@/features/session';
 import { useAppNavigation, useToastAction } from '@/features/shell';
 
-import { bookmarksSource } from '../services/articles';
-import { setBookmark } from '../services/bookmarks';
+import { isBookmarked, setBookmark } from '../services/bookmarks';
+import { keptBookmarks } from '../services/keptBookmarks';
 
 import type { Action } from '@/api';
 import type { Article } from '@duocmua/domain/articles';
@@ -16,8 +16,9 @@ export function useBookmark(articleId: string): Action<[Article]> & { isSet: boo
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isGuest = useMemberId() === null;
-  const { data: ids } = useRead(bookmarksSource, null, { skip: isGuest });
-  const isSet = ids?.includes(articleId) ?? false;
+  const { data } = useRead(isBookmarked, articleId, { skip: isGuest });
+  const kept = useLocal(keptBookmarks) ?? [];
+  const isSet = data ?? kept.some(({ id }) => id === articleId);
   const toggle = useToastAction(async (article: Article) => {
     if (isGuest) {
       navigation.navigate('SignIn');

@@ -1,8 +1,5 @@
 import { useList, useRead } from '@/api';
-import { wholeList } from '@/components/ui';
-import { useMemberId } from '@/features/session';
 
-import { bookmarkedSource } from '../services/bookmarks';
 import {
   newsSource,
   ownHeadlinesSource,
@@ -12,7 +9,7 @@ import {
 
 import type { Page } from '@/api';
 import type { ListState, ReadState } from '@/types/loading';
-import type { Headline, Teaser } from '@duocmua/domain/articles';
+import type { Headline } from '@duocmua/domain/articles';
 import type { CropId } from '@duocmua/domain/crops';
 
 export function useNews(): ListState<Headline> {
@@ -29,9 +26,4 @@ export function useTechniques(crop: CropId | null): ListState<Headline> {
 
 export function useOwnHeadlines(): ListState<Headline> {
   return useList(ownHeadlinesSource, null);
-}
-
-export function useBookmarked(): ListState<Teaser> {
-  const { data, ...status } = useRead(bookmarkedSource, null, { skip: !useMemberId() });
-  return wholeList(status, data ?? []);
 }

@@ -7,15 +7,12 @@ import { TabHeader } from '@/features/shell';
 import { BookmarksPane } from '../components/BookmarksPane';
 import { NewsPane } from '../components/NewsPane';
 import { TechniquesPane } from '../components/TechniquesPane';
-import { useBookmarked } from '../hooks/useHeadlines';
 
 import type { ReactElement } from 'react';
 
 export function NewsScreen(): ReactElement {
   const { t } = useTranslation();
   const [pane, setPane] = useState('news');
-  // Read whichever pane is open, so that another phone's bookmarks are downloaded unasked.
-  const bookmarked = useBookmarked();
   const panes = [
     { value: 'news', label: t('articles.kinds.news') },
     { value: 'techniques', label: t('articles.kinds.technique') },
@@ -27,7 +24,7 @@ export function NewsScreen(): ReactElement {
       <Tabs options={panes} value={pane} onChange={setPane} />
       {pane === 'news' && <NewsPane />}
       {pane === 'techniques' && <TechniquesPane />}
-      {pane === 'bookmarks' && <BookmarksPane bookmarked={bookmarked} />}
+      {pane === 'bookmarks' && <BookmarksPane />}
     </>
   );
 }

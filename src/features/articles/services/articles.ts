@@ -1,50 +1,23 @@
-import { ARTICLE_LIMITS } from '@duocmua/domain/articles';
-import { MINUTE_MS } from '@duocmua/domain/dates';
-import { idField } from '@duocmua/domain/validation';
+import { currentMember, defineSource, fetchById, loadLocal } from '@/api';
 
-import {
-  currentMember,
-  defineSource,
-  fetchGuardedDoc,
-  fetchPage,
-  savedValue,
-} from '@/api';
+import { keptBookmarks } from './keptBookmarks';
 
 import type { Article, ArticleBody, Headline } from '@duocmua/domain/articles';
 
 /** Both halves at once, so that it costs one round trip. */
 async function fetchArticle(id: string): Promise<Article | null> {
-  if (!idField.safeParse(id).success) {
-    return null;
-  }
   const [headline, body] = await Promise.all([
-    fetchGuardedDoc<Headline>(`articles/${id}`),
-    fetchGuardedDoc<ArticleBody>(`articleBodies/${id}`),
+    fetchById<Headline>('articles', id),
+    fetchById<ArticleBody>('articleBodies', id),
   ]);
   return headline && body && { ...headline, ...body };
 }
-
-/** The ids of the member's bookmarked articles, the latest first. */
-export const bookmarksSource = defineSource<null, string[]>({
-  name: 'bookmarks',
-  scope: 'personal',
-  freshForMs: 5 * MINUTE_MS,
-  async fetch() {
-    const { rows } = await fetchPage<{ articleId: string }>({
-      path: 'bookmarks',
-      where: [['userId', '==', currentMember().id]],
-      orderBy: ['createdAt', 'desc'],
-      limit: ARTICLE_LIMITS.bookmarks,
-    });
-    return rows.map(({ articleId }) => articleId);
-  },
-});
 
 export const articleSource = defineSource<string, Article | null>({
   name: 'article',
   scope: 'public',
   keep: 30,
-  pinned: async () => (await savedValue(bookmarksSource, null)) ?? [],
+  pinned: async () => (await loadLocal(keptBookmarks)).map(({ id }) => id),
   async fetch(id) {
     const article = await fetchArticle(id);
     // Its author can read a draft, which must not stay where the whole phone can.
