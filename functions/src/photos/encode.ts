@@ -13,12 +13,17 @@ export const FULL_SIZE: Rendition = {
   jpeg: { quality: 72, progressive: true },
 };
 
-/** Twenty of these and their rows make a list page of under 300 KB. */
-export const THUMBNAIL: Rendition = {
-  side: 400,
-  maxBytes: 12_000,
-  jpeg: { quality: 50, mozjpeg: true },
-};
+const THUMBNAIL_SIDE = 400;
+
+/** Twenty rows, each with a photo and a picture as small as an avatar, stay under 300 KB. */
+export function thumbnailFor({ width, height }: Upload): Rendition {
+  const side = Math.min(Math.max(width, height), THUMBNAIL_SIDE);
+  return {
+    side,
+    maxBytes: side <= THUMBNAIL_SIDE / 2 ? 2500 : 10_000,
+    jpeg: { quality: 50, mozjpeg: true },
+  };
+}
 
 const SHRINK = 0.85;
 

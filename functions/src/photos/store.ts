@@ -2,7 +2,7 @@ import { photoKey, thumbnailOf } from '@duocmua/domain/photos';
 
 import { keyedHash, stableId } from '../core';
 
-import { encode, FULL_SIZE, THUMBNAIL } from './encode';
+import { encode, FULL_SIZE, thumbnailFor } from './encode';
 
 import type { Upload } from './upload';
 import type { Services, Settings } from '../core';
@@ -48,7 +48,10 @@ export async function storePhoto(
   id: string,
   upload: Upload,
 ): Promise<string> {
-  const pair = await Promise.all([encode(upload, FULL_SIZE), encode(upload, THUMBNAIL)]);
+  const pair = await Promise.all([
+    encode(upload, FULL_SIZE),
+    encode(upload, thumbnailFor(upload)),
+  ]);
   return putPair(services, uid, [id, upload.bytes.toString('base64')], pair);
 }
 

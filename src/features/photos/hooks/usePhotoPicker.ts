@@ -25,6 +25,7 @@ export type PhotoPicker = {
 export function usePhotoPicker(
   onPicked: (photos: DraftPhoto[]) => void,
   room = 1,
+  maxSide?: number,
 ): PhotoPicker {
   const { images } = useDevice();
   const [isBusy, setIsBusy] = useState(false);
@@ -51,7 +52,7 @@ export function usePhotoPicker(
     if (result?.status === 'picked') {
       await whilePreparing(async () => {
         setIsBusy(true);
-        const kept = await keepPicked(images, result.uris, room);
+        const kept = await keepPicked(images, result.uris, room, maxSide);
         setIsBusy(false);
         setLastFault(kept.fault);
         if (kept.photos.length > 0) {

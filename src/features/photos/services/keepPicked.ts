@@ -14,6 +14,7 @@ export async function keepPicked(
   images: Images,
   uris: string[],
   room: number,
+  maxSide?: number,
 ): Promise<Kept> {
   const kept: Kept = { photos: [] };
   // One at a time: a decoded photo takes about 50 MB.
@@ -24,7 +25,7 @@ export async function keepPicked(
       break;
     }
     try {
-      const prepared = await preparePhoto(images, uri);
+      const prepared = await preparePhoto(images, uri, maxSide);
       if (prepared.ok) {
         kept.photos.push(await keepPhoto(prepared.value));
       } else {

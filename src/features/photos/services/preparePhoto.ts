@@ -18,10 +18,13 @@ const LADDER = [
   { side: 800, quality: 45 },
 ];
 
-async function shrink(image: OpenImage): Promise<string> {
+async function shrink(image: OpenImage, maxSide: number): Promise<string> {
   let base64 = '';
   for (const { side, quality } of LADDER) {
-    const scale = Math.min(1, side / Math.max(image.width, image.height));
+    const scale = Math.min(
+      1,
+      Math.min(side, maxSide) / Math.max(image.width, image.height),
+    );
     const scaled = (length: number): number => Math.max(1, Math.round(length * scale));
     base64 = await image.encode(scaled(image.width), scaled(image.height), quality);
     if (byteLength(base64) <= TARGET_BYTES) {
@@ -32,13 +35,17 @@ async function shrink(image: OpenImage): Promise<string> {
 }
 
 /** A small upright JPEG in base64. Even a small photo is encoded afresh, to drop its position. */
-export async function preparePhoto(images: Images, uri: string): Promise<Parsed<string>> {
+export async function preparePhoto(
+  images: Images,
+  uri: string,
+  maxSide = Infinity,
+): Promise<Parsed<string>> {
   const image = await images.open(uri).catch(() => undefined);
   if (!image) {
     return refused(image === null ? 'photos.wrongFormat' : 'photos.unreadable');
   }
   try {
-    const base64 = await shrink(image);
+    const base64 = await shrink(image, maxSide);
     return byteLength(base64) <= PHOTO_LIMITS.maxBytes
       ? accepted(base64)
       : refused('photos.tooLarge');

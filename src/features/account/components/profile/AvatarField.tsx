@@ -16,6 +16,9 @@ import type { ProfileControl, ProfileInput, ProfileOutput } from '../../services
 import type { DraftPhoto } from '@/api';
 import type { ReactElement } from 'react';
 
+// Twice what the largest avatar is drawn at, and light enough for twenty on a page.
+const AVATAR_SIDE = 192;
+
 export function AvatarField({ control }: { control: ProfileControl }): ReactElement {
   const { t } = useTranslation();
   const [isChoosing, setIsChoosing] = useState(false);
@@ -23,7 +26,7 @@ export function AvatarField({ control }: { control: ProfileControl }): ReactElem
     control,
     name: 'avatar',
   });
-  const picker = usePhotoPicker(onChange);
+  const picker = usePhotoPicker(onChange, 1, AVATAR_SIDE);
   const photo = value?.[0];
   const label = t('account.profile.avatar');
   return (
