@@ -9,14 +9,14 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 const MOST_SHOWN = 99;
 
-type Props = { count: number; style?: StyleProp<ViewStyle> };
+type Props = { count: number; orMore?: boolean; style?: StyleProp<ViewStyle> };
 
 /** An unread count; nothing at zero. */
-export function CountBadge({ count, style }: Props): ReactElement | null {
+export function CountBadge({ count, orMore, style }: Props): ReactElement | null {
   return count > 0 ? (
     <View style={[styles.badge, style]}>
       <Text variant="captionStrong" color="onBrand">
-        {count > MOST_SHOWN ? `${MOST_SHOWN}+` : count}
+        {orMore || count > MOST_SHOWN ? `${Math.min(count, MOST_SHOWN)}+` : count}
       </Text>
     </View>
   ) : null;

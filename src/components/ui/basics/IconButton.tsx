@@ -21,6 +21,8 @@ type Props = Required<Action> & {
   color?: ColorRole;
   filled?: boolean;
   count?: number;
+  /** Counting stopped at `count`. */
+  orMore?: boolean;
   busy?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -37,6 +39,7 @@ export function IconButton({
   color,
   filled,
   count = 0,
+  orMore,
   busy,
   disabled,
   style,
@@ -70,7 +73,7 @@ export function IconButton({
           <Icon icon={icon} color={tint} filled={filled} />
         )}
       </View>
-      <CountBadge count={count} style={styles.count} />
+      <CountBadge count={count} orMore={orMore} style={styles.count} />
     </Tappable>
   );
 }

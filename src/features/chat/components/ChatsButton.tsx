@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui';
 import { useAppNavigation } from '@/features/shell';
 
-import { useUnreadThreads } from '../hooks/useUnreadThreads';
+import { MOST_COUNTED, useUnreadThreads } from '../hooks/useUnreadThreads';
 
 import type { ReactElement } from 'react';
 
@@ -17,6 +17,7 @@ export function ChatsButton(): ReactElement {
       icon={MessageCircle}
       label={t('chat.name')}
       count={unread}
+      orMore={unread === MOST_COUNTED}
       onPress={() => navigation.navigate('Chats')}
     />
   );
