@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar } from 'react-native';
 
+import { useIsSavedContentDrawn } from '@/api';
 import { ConfirmProvider, Header, ToastHost } from '@/components/ui';
 import { useDevice } from '@/device';
 import { followViewer } from '@/features/session';
@@ -10,10 +11,15 @@ import { AppNavigator } from '@/navigation';
 
 import type { ReactElement } from 'react';
 
+function ViewerFollower(): null {
+  const isDrawn = useIsSavedContentDrawn();
+  useEffect(() => (isDrawn ? followViewer() : undefined), [isDrawn]);
+  return null;
+}
+
 export function Root(): ReactElement {
   const { t } = useTranslation();
   const { hideSplash } = useDevice();
-  useEffect(() => followViewer(), []);
   return (
     <ConfirmProvider>
       <StatusBar barStyle="light-content" />
@@ -21,6 +27,7 @@ export function Root(): ReactElement {
         <AppNavigator />
       </ErrorBoundary>
       <ToastHost />
+      <ViewerFollower />
     </ConfirmProvider>
   );
 }

@@ -1,3 +1,4 @@
+import { indexStored } from '@/api';
 import { restoreViewer } from '@/features/session';
 import { i18n } from '@/i18n';
 
@@ -15,5 +16,5 @@ async function restoreLanguage(storage: KeyValueStore): Promise<void> {
 
 /** All that the first screen waits for. It comes from the phone, never the network. */
 export async function restore(storage: KeyValueStore): Promise<void> {
-  await Promise.allSettled([restoreLanguage(storage), restoreViewer()]);
+  await Promise.allSettled([restoreLanguage(storage), restoreViewer(), indexStored()]);
 }

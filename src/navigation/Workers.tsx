@@ -1,5 +1,6 @@
 import { createElement } from 'react';
 
+import { useIsSavedContentDrawn } from '@/api';
 import { useMemberId } from '@/features/session';
 
 import { WORKERS } from './features';
@@ -9,7 +10,10 @@ import type { ReactNode } from 'react';
 /** The features' background work, started afresh for each member. */
 export function Workers(): ReactNode {
   const uid = useMemberId();
+  const isDrawn = useIsSavedContentDrawn();
   return (
-    uid && WORKERS.map((worker, index) => createElement(worker(), { key: uid + index }))
+    isDrawn &&
+    uid &&
+    WORKERS.map((worker, index) => createElement(worker(), { key: uid + index }))
   );
 }

@@ -1,6 +1,7 @@
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query/react';
 
 import { FailureError } from '../failure';
+import { savedContentDrawn } from '../storage/drawn';
 import { folderOf, loadStored } from '../storage/stored';
 import { currentViewer } from '../viewer';
 
@@ -39,8 +40,11 @@ export async function fetchCopy(
   isForced: boolean,
 ): Promise<Copy> {
   const saved = cursor ? null : await loadStored<Copy>(copyKey(address));
-  if (saved && !isForced && isFresh(address.name, saved.savedAt)) {
-    return saved;
+  if (saved && !isForced) {
+    if (isFresh(address.name, saved.savedAt)) {
+      return saved;
+    }
+    await savedContentDrawn();
   }
   const value = await fetchLatest(address, cursor);
   if (folderOf(sourceNamed(address.name).scope, currentViewer().uid) !== address.folder) {

@@ -18,7 +18,17 @@ export function useList<Args, R extends Row>(
   { skip = false }: ReadOptions = {},
 ): ListState<R> {
   const [address, saved] = useSavedCopy(source, args, skip);
-  const query = readApi.useListInfiniteQuery(address, { skip });
+  const query = readApi.useListInfiniteQuery(address, {
+    skip,
+    selectFromResult: result => ({
+      currentData: result.currentData,
+      error: result.error,
+      isFetching: result.isFetching || (result.isUninitialized && !skip),
+      hasNextPage: result.hasNextPage,
+      isFetchingNextPage: result.isFetchingNextPage,
+      isFetchNextPageError: result.isFetchNextPageError,
+    }),
+  });
   const pages = query.currentData?.pages;
   const error = (query.error as Failure | undefined) ?? null;
   const isPaging = query.isFetchNextPageError || query.isFetchingNextPage;

@@ -13,7 +13,15 @@ export function useRead<Args, Value>(
   { skip = false }: ReadOptions = {},
 ): ReadState<Value> {
   const [address, saved] = useSavedCopy(source, args, skip);
-  const query = readApi.useReadQuery(address, { skip });
+  const query = readApi.useReadQuery(address, {
+    skip,
+    // The whole result changes as the request sets out, which would render the screen again.
+    selectFromResult: ({ currentData, error, isFetching, isUninitialized }) => ({
+      currentData,
+      error,
+      isFetching: isFetching || (isUninitialized && !skip),
+    }),
+  });
   const copy = (query.currentData as Copy<Value> | undefined) ?? saved;
   const status = useSourceStatus({
     name: source.name,

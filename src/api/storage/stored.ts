@@ -7,8 +7,11 @@ export type Scope = 'personal' | 'public';
 
 // Mirrors what has been read or written, so that a screen seen before draws in one frame.
 const memory = new Map<string, unknown>();
-const listeners = new Set<() => void>();
+const listeners = new Map<string, Set<() => void>>();
 let lastWrite: Promise<unknown> = Promise.resolve();
+let keysAtStart: Set<string> | undefined;
+
+export const loadCount = { begun: 0, ended: 0 };
 
 export function folderOf(scope: Scope, uid: string | null): string {
   if (scope === 'public') {
@@ -17,28 +20,45 @@ export function folderOf(scope: Scope, uid: string | null): string {
   return uid ? `user/${uid}` : 'guest';
 }
 
+/** From now on, a value that was never saved is known to be missing with no wait. */
+export async function indexStored(): Promise<void> {
+  keysAtStart = new Set(await connection().device.storage.getAllKeys());
+}
+
+/** Undefined if the phone's store has yet to be asked. */
+function known<T>(key: string): T | null | undefined {
+  return !memory.has(key) && keysAtStart?.has(key) === false
+    ? null
+    : (memory.get(key) as T);
+}
+
+function remember(key: string, value: unknown): void {
+  memory.set(key, value);
+  listeners.get(key)?.forEach(listener => listener());
+}
+
 // The phone's store doesn't promise to keep overlapping writes in order.
 function inOrder(write: () => Promise<void>): Promise<void> {
-  listeners.forEach(listener => listener());
   const done = lastWrite.then(write);
   lastWrite = done.catch(() => undefined);
   return done;
 }
 
 export async function loadStored<T>(key: string): Promise<T | null> {
-  if (!memory.has(key)) {
-    const text = await connection().device.storage.getItem(key);
+  if (known(key) === undefined) {
+    const { storage } = connection().device;
+    loadCount.begun += 1;
+    const text = await storage.getItem(key).finally(() => (loadCount.ended += 1));
     // A write made while this read was under way is newer.
     if (!memory.has(key)) {
-      memory.set(key, JSON.parse(text ?? 'null'));
-      listeners.forEach(listener => listener());
+      remember(key, JSON.parse(text ?? 'null'));
     }
   }
-  return memory.get(key) as T | null;
+  return known<T>(key) ?? null;
 }
 
 export function saveStored(key: string, value: unknown): Promise<void> {
-  memory.set(key, value);
+  remember(key, value);
   return inOrder(() => connection().device.storage.setItem(key, JSON.stringify(value)));
 }
 
@@ -47,10 +67,10 @@ export async function changeStored<T>(
   key: string,
   change: (value: T | null) => T | null,
 ): Promise<void> {
-  if (!memory.has(key)) {
+  if (known(key) === undefined) {
     await loadStored(key);
   }
-  const before = memory.get(key) as T | null;
+  const before = known<T>(key) ?? null;
   const after = change(before);
   if (after !== before) {
     await saveStored(key, after);
@@ -58,7 +78,7 @@ export async function changeStored<T>(
 }
 
 export function removeStored(keys: string[]): Promise<void> {
-  keys.forEach(key => memory.set(key, null));
+  keys.forEach(key => remember(key, null));
   return inOrder(() => connection().device.storage.removeMany(keys));
 }
 
@@ -72,15 +92,14 @@ export async function storedKeys(folder: string): Promise<string[]> {
 export function useStored<T>(key: string | null): T | null | undefined {
   const subscribe = useCallback(
     (listener: () => void) => {
-      listeners.add(listener);
+      const own = (key && listeners.get(key)) || new Set();
       if (key) {
+        listeners.set(key, own.add(listener));
         loadStored(key);
       }
-      return () => listeners.delete(listener);
+      return () => own.delete(listener);
     },
     [key],
   );
-  return useSyncExternalStore(subscribe, () =>
-    key ? (memory.get(key) as T | null | undefined) : null,
-  );
+  return useSyncExternalStore(subscribe, () => (key ? known<T>(key) : null));
 }
