@@ -1,5 +1,4 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { createElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,13 +7,19 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { tabRoute } from '@/features/shell';
 import { colors, fonts, size, typeScale } from '@/theme';
 
+import { TabBar } from './TabBar';
 import { TABS } from './tabs';
 import { TabStack } from './TabStack';
 
-import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import type {
+  BottomTabBarProps,
+  BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
 const Tab = createBottomTabNavigator();
+
+const renderBar = (props: BottomTabBarProps): ReactElement => <TabBar {...props} />;
 
 export function MainTabs(): ReactElement {
   const { t } = useTranslation();
@@ -24,17 +29,18 @@ export function MainTabs(): ReactElement {
     tabBarActiveTintColor: colors.brand,
     tabBarInactiveTintColor: colors.inkSoft,
     tabBarLabelPosition: 'below-icon',
+    tabBarStyle: [styles.bar, { height: size.tabBar + bottom }],
     tabBarLabelStyle: styles.label,
     // Five labels fill a narrow phone as they are.
     tabBarAllowFontScaling: false,
   };
   return (
-    <Tab.Navigator screenOptions={shared}>
+    <Tab.Navigator screenOptions={shared} tabBar={renderBar}>
       {TABS.map(({ name, icon }) => (
         <Tab.Screen
           key={name}
           name={tabRoute(name)}
-          options={({ route }) => ({
+          options={{
             title: t(`shell.tabs.${name}`),
             tabBarIcon: ({ color, focused }) =>
               createElement(icon, {
@@ -42,12 +48,7 @@ export function MainTabs(): ReactElement {
                 size: size.icon.md,
                 strokeWidth: focused ? 2.5 : 1.75,
               }),
-            // A form or a chat needs all the height of a small phone.
-            tabBarStyle:
-              (getFocusedRouteNameFromRoute(route) ?? name) === name
-                ? [styles.bar, { height: size.tabBar + bottom }]
-                : styles.hidden,
-          })}
+          }}
         >
           {() => <TabStack tab={name} />}
         </Tab.Screen>
@@ -58,6 +59,5 @@ export function MainTabs(): ReactElement {
 
 const styles = StyleSheet.create({
   bar: { backgroundColor: colors.page, borderTopColor: colors.lineStrong },
-  hidden: { display: 'none' },
   label: { ...typeScale.caption, fontFamily: fonts.medium, marginHorizontal: -4 },
 });

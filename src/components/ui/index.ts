@@ -45,6 +45,7 @@ export { useChosenField } from './fields/useChosenField';
 export { CodeBoxes } from './inputs/CodeBoxes';
 export { SearchBar } from './inputs/SearchBar';
 
+export { BelowFold } from './layout/BelowFold';
 export { Divider } from './layout/Divider';
 export { FixedPage } from './layout/FixedPage';
 export { Column, Row } from './layout/Flex';

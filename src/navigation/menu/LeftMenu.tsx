@@ -1,5 +1,5 @@
 import { useDrawerStatus } from '@react-navigation/drawer';
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Column, LanguageChoice, Page } from '@/components/ui';
@@ -20,15 +20,11 @@ function useIsOnScreen(isOpen: boolean): boolean {
   return isOpen || lingers;
 }
 
-/** A closed drawer only moves aside, where a screen reader or the Tab key would still find it. */
-export function LeftMenu(): ReactElement | null {
+// The menu closes just as the chosen screen is being drawn, and mustn't render along with it.
+const MenuContent = memo(function Content(): ReactElement {
   const { t } = useTranslation();
-  const isOpen = useDrawerStatus() === 'open';
-  if (!useIsOnScreen(isOpen)) {
-    return null;
-  }
   return (
-    <Column fill gap="none" role="navigation" aria-hidden={!isOpen}>
+    <>
       <MenuHeader />
       <Page>
         <AccountPanel />
@@ -38,6 +34,19 @@ export function LeftMenu(): ReactElement | null {
         <MenuGroup section="about" title={t('shell.menu.about')} />
         <LanguageChoice />
       </Page>
+    </>
+  );
+});
+
+/** A closed drawer only moves aside, where a screen reader or the Tab key would still find it. */
+export function LeftMenu(): ReactElement | null {
+  const isOpen = useDrawerStatus() === 'open';
+  if (!useIsOnScreen(isOpen)) {
+    return null;
+  }
+  return (
+    <Column fill gap="none" role="navigation" aria-hidden={!isOpen}>
+      <MenuContent />
     </Column>
   );
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useIsFirstDraw } from '@/hooks/useIsFirstDraw';
 import { space } from '@/theme';
 
 import { Chip } from './Chip';
@@ -22,6 +23,8 @@ type Props<Value extends string> = {
   bleed?: boolean;
 };
 
+const IN_VIEW = 4;
+
 /** A filter that scrolls sideways. */
 export function ChipRow<Value extends string>({
   label,
@@ -33,6 +36,7 @@ export function ChipRow<Value extends string>({
 }: Props<Value>): ReactElement {
   const { t } = useTranslation();
   const { scroller, trackItem } = useChosenInView(value);
+  const drawn = useIsFirstDraw() ? options.slice(0, IN_VIEW) : options;
   return (
     <View role="radiogroup" aria-label={label} style={bleed && styles.bleed}>
       <ScrollView
@@ -49,7 +53,7 @@ export function ChipRow<Value extends string>({
           selected={value === null}
           onPress={() => onChange(null)}
         />
-        {options.map(({ value: own, ...face }) => (
+        {drawn.map(({ value: own, ...face }) => (
           <Chip
             key={own}
             {...face}

@@ -32,7 +32,10 @@ type Props<Item> = {
 };
 
 // Two screens either side of the visible one stay mounted, however long the list is.
-const WINDOWING = { windowSize: 5, initialNumToRender: 8, maxToRenderPerBatch: 8 };
+const WINDOWING = { windowSize: 5, maxToRenderPerBatch: 4 };
+// What a small phone shows of a list, without and with a header. The rest follows in batches.
+const FIRST_HEIGHT = { alone: 580, underHeader: 400 };
+const ROW_HEIGHT = { card: 104, divided: 80 };
 
 export function PagedList<Item extends { id: string }>({
   state,
@@ -47,6 +50,11 @@ export function PagedList<Item extends { id: string }>({
 }: Props<Item>): ReactElement {
   const { rows, failure } = state;
   const { inset } = useBottomEdge();
+
+  const rowHeight = skeleton?.height ?? ROW_HEIGHT[divided ? 'divided' : 'card'];
+  const rowsInView = Math.ceil(
+    FIRST_HEIGHT[header ? 'underHeader' : 'alone'] / rowHeight,
+  );
 
   const startsSection = (index: number): boolean =>
     index === 0 ||
@@ -94,6 +102,7 @@ export function PagedList<Item extends { id: string }>({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom: space.md + inset }]}
         tabIndex={0}
+        initialNumToRender={rowsInView}
         {...WINDOWING}
       />
     </View>

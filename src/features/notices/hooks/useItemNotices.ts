@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect } from 'react';
 
 import { useViewer } from '@/api';
 import { useDevice } from '@/device';
@@ -17,16 +17,15 @@ type Options = {
 export function useItemNotices(targetId: string, { awaitsAnswer }: Options = {}): void {
   const { notifier } = useDevice();
   const uid = useMemberId();
-  const isFocused = useIsFocused();
-  const mayHaveUnread = useViewer(
-    ({ account }) => isFocused && Boolean(account?.unreadNotices),
-  );
+  const mayHaveUnread = useViewer(({ account }) => Boolean(account?.unreadNotices));
 
-  useEffect(() => (isFocused ? holdOpen(targetId) : undefined), [isFocused, targetId]);
+  useFocusEffect(useCallback(() => holdOpen(targetId), [targetId]));
 
-  useEffect(
-    () => (uid && mayHaveUnread ? keepRead(uid, targetId) : undefined),
-    [uid, mayHaveUnread, targetId],
+  useFocusEffect(
+    useCallback(
+      () => (uid && mayHaveUnread ? keepRead(uid, targetId) : undefined),
+      [uid, mayHaveUnread, targetId],
+    ),
   );
 
   useEffect(() => {

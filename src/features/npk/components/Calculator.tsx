@@ -1,7 +1,7 @@
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { DecimalField, Page, SectionTitle } from '@/components/ui';
+import { BelowFold, DecimalField, Page, SectionTitle } from '@/components/ui';
 
 import { useMix } from '../hooks/useMix';
 import { useMixForm } from '../hooks/useMixForm';
@@ -47,7 +47,9 @@ export function Calculator({ entry }: { entry: MixEntry }): ReactElement {
         />
         <SectionTitle title={t('npk.fertilizers')} />
         <FertilizerChoice form={form} />
-        <LiveResult form={form} />
+        <BelowFold>
+          <LiveResult form={form} />
+        </BelowFold>
       </Page>
     </FormProvider>
   );

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ChipRow, Guidance, Page, SearchBar, SectionTitle } from '@/components/ui';
 import { StackHeader } from '@/features/shell';
+import { useIsFirstDraw } from '@/hooks/useIsFirstDraw';
 import { useFormat, useLanguage } from '@/i18n';
 
 import { PestsByCrop } from '../components/PestsByCrop';
@@ -12,6 +13,8 @@ import { searchPests } from '../services/searchPests';
 
 import type { ScreenProps } from '@/types/routes';
 import type { ReactElement } from 'react';
+
+const IN_VIEW = 7;
 
 export function PestGuideScreen({
   route,
@@ -22,6 +25,7 @@ export function PestGuideScreen({
   const [text, setText] = useState('');
   const crop = COVERED_CROPS.find(each => each === route.params?.crop) ?? null;
   const { byName, bySymptom } = searchPests(text, crop, useLanguage());
+  const isFirstDraw = useIsFirstDraw();
   return (
     <>
       <StackHeader title={t('pests.title')} />
@@ -34,7 +38,7 @@ export function PestGuideScreen({
           value={crop}
           onChange={chosen => navigation.setParams({ crop: chosen ?? undefined })}
         />
-        <PestsByCrop pests={byName} />
+        <PestsByCrop pests={isFirstDraw ? byName.slice(0, IN_VIEW) : byName} />
         {bySymptom.length > 0 && <SectionTitle title={t('pests.bySymptom')} />}
         <PestsByCrop pests={bySymptom} />
         {byName.length + bySymptom.length === 0 && (

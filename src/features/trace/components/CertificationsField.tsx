@@ -16,19 +16,25 @@ type Props = { form: UseFormReturn<BatchInput, unknown, BatchValues> };
 const COMMON = ['VietGAP', 'GlobalG.A.P.', 'OCOP'];
 const OPTIONS = COMMON.map(name => ({ value: name, label: name }));
 
+const isSame = (a: string, b: string): boolean => compactText(a) === compactText(b);
+
+function commonIn(text: string): string[] {
+  return COMMON.filter(name => namesIn(text).some(other => isSame(other, name)));
+}
+
 /** Free text, which the chips fill for the common names. */
 export function CertificationsField({
-  form: { control, setValue },
+  form: { control, getValues, setValue },
 }: Props): ReactElement {
   const { t } = useTranslation();
   const label = useTraceWords().fields.certifications;
-  const names = namesIn(useWatch({ control, name: 'certifications' }));
-  const without = (name: string): string[] =>
-    names.filter(other => compactText(other) !== compactText(name));
-  const selected = COMMON.filter(name => without(name).length < names.length);
+  const selected = useWatch({ control, name: 'certifications', compute: commonIn });
 
   function toggle(name: string): void {
-    const next = selected.includes(name) ? without(name) : [...names, name];
+    const names = namesIn(getValues('certifications'));
+    const next = selected.includes(name)
+      ? names.filter(other => !isSame(other, name))
+      : [...names, name];
     setValue('certifications', next.join(', '), { shouldValidate: true });
   }
 

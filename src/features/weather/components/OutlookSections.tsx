@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Column, Note, RowGroup, SectionTitle } from '@/components/ui';
+import { BelowFold, Column, Note, RowGroup, SectionTitle } from '@/components/ui';
 
 import { useAdvice } from '../hooks/useAdvice';
 import { useDayName } from '../hooks/useDayName';
@@ -25,17 +25,19 @@ export function OutlookSections({ outlook }: { outlook: Outlook }): ReactElement
         ))}
       </Column>
       <SectionTitle title={t('weather.spray.title')} />
-      <SprayCard outlook={outlook} />
-      {days.length > 0 && (
-        <>
-          <SectionTitle title={t('weather.days', { count: days.length })} />
-          <RowGroup>
-            {days.map(day => (
-              <DayRow key={day.day} {...day} name={dayName(day.day)} />
-            ))}
-          </RowGroup>
-        </>
-      )}
+      <BelowFold>
+        <SprayCard outlook={outlook} />
+        {days.length > 0 && (
+          <>
+            <SectionTitle title={t('weather.days', { count: days.length })} />
+            <RowGroup>
+              {days.map(day => (
+                <DayRow key={day.day} {...day} name={dayName(day.day)} />
+              ))}
+            </RowGroup>
+          </>
+        )}
+      </BelowFold>
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { findPlace } from '@duocmua/domain/places';
 import { placeNear, roundPoint } from '@duocmua/domain/weather';
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { onWake, useLocal, useViewer } from '@/api';
@@ -26,13 +26,13 @@ export type ForecastPlace = {
 function useFollowedPosition(): void {
   const { locator } = useDevice();
   const uid = useViewer(viewer => viewer.uid);
-  const isFocused = useIsFocused();
-  useEffect(() => {
-    if (isFocused) {
+  useFocusEffect(
+    useCallback(() => {
       followPosition(locator);
       return onWake(() => followPosition(locator));
-    }
-  }, [locator, isFocused, uid]);
+      // eslint-disable-next-line react-hooks/exhaustive-deps -- Each user's position is kept apart.
+    }, [locator, uid]),
+  );
 }
 
 /** Undefined while it is looked up, and null for a guest who has yet to choose. */
