@@ -28,7 +28,7 @@ export function Failed({ failure, onRetry, title, compact }: Props): ReactElemen
   const headline = title ?? kindText;
   const wayOut = useContext(WayOut);
   const retry = onRetry && { label: t('common.retry'), onPress: onRetry };
-  const isFinal = failure.kind === 'notFound' || failure.kind === 'denied';
+  const isFinal = ['notFound', 'denied', 'invalid'].includes(failure.kind);
   const [action, link] = isFinal && wayOut && !compact ? [wayOut, retry] : [retry];
   useAnnouncement(headline);
   return (
