@@ -1,5 +1,6 @@
+import { askForCode } from '../support/flows/account';
 import { screenNamed } from '../support/screens';
-import { button, field, marked, sample, tab, text } from '../support/screens/targets';
+import { button, marked, sample, tab, text } from '../support/screens/targets';
 import { uniquePhone } from '../support/unique';
 
 import type { Phone } from '../support/flows/phone';
@@ -25,11 +26,6 @@ const menu = button('shell.openMenu');
 const sheet: Target = ({ page }) => page.getByRole('dialog').first();
 const refused = text('forms.checkFields');
 
-async function askForCode(phone: Phone): Promise<void> {
-  await field('account.signIn.phone')(phone).fill(uniquePhone());
-  await button('account.signIn.sendCode')(phone).click();
-}
-
 /** Panes, sheets, refused forms and other people's views, which have no route of their own. */
 // prettier-ignore
 export const MOMENTS: Scene[] = [
@@ -42,7 +38,7 @@ export const MOMENTS: Scene[] = [
   moment('News-guestBookmarks', 'guest', tab('articles.bookmarks'), text('articles.empty.guest.title')),
   moment('Npk-fertilizer', 'guest', button('npk.addFertilizer'), sheet),
   moment('Batch-buyer', 'guest', marked('events')),
-  { ...moment('SignIn-code', 'guest', text('account.code.title')), act: askForCode, undo: button('account.code.changeNumber') },
+  { ...moment('SignIn-code', 'guest', text('account.code.title')), act: phone => askForCode(phone, uniquePhone()), undo: button('account.code.changeNumber') },
   moment('SignIn-referral', 'newcomer', text('account.referral.question')),
   moment('SignIn-setup', 'invited', text('account.setup.title')),
   { ...moment('Diagnose-crop', 'farmer', text('diagnosis.whichCrop')), act: phone => phone.choosePhotos(button('photos.choose')(phone)), undo: button('diagnosis.dropPhoto') },
