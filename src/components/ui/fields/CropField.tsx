@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { useCropOptions } from '../choices/useCropOptions';
 
 import { ChipsField } from './ChipsField';
@@ -18,7 +20,7 @@ type Props<Values extends FieldValues, Output> = Omit<
   first?: readonly CropId[];
 };
 
-export function CropField<Values extends FieldValues, Output>({
+function Field<Values extends FieldValues, Output>({
   first,
   ...field
 }: Props<Values, Output>): ReactElement {
@@ -28,3 +30,5 @@ export function CropField<Values extends FieldValues, Output>({
     : Math.max(FIRST_SHOWN, first?.length ?? 0);
   return <ChipsField options={options} foldAfter={foldAfter} {...field} />;
 }
+
+export const CropField = memo(Field) as typeof Field;

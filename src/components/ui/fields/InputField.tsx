@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { TextBox } from './TextBox';
 import { useTypedField } from './useTypedField';
 
@@ -15,7 +17,7 @@ export type InputFieldProps<Values extends FieldValues, Output> = Binding<
     echo?(typed: string): string | undefined;
   };
 
-export function InputField<Values extends FieldValues, Output>({
+function Field<Values extends FieldValues, Output>({
   control,
   name,
   echo,
@@ -25,3 +27,6 @@ export function InputField<Values extends FieldValues, Output>({
   const { input, ...framing } = useTypedField({ control, name });
   return <TextBox {...box} {...input} {...framing} hint={echo?.(input.value) ?? hint} />;
 }
+
+// `useForm` renders its whole form a second time as it mounts.
+export const InputField = memo(Field) as typeof Field;

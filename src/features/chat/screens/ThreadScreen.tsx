@@ -14,8 +14,9 @@ import type { ReactElement } from 'react';
 type Props = { threadId: string; header: ReactElement };
 
 function ThreadReader({ threadId, header }: Props): ReactElement {
-  const read = useThread(threadId);
+  // Listeners start one round trip after another, so the messages' goes first.
   const history = useHistory(threadId);
+  const read = useThread(threadId);
   return read.data ? (
     <ThreadPage thread={read.data} history={history} />
   ) : (

@@ -18,7 +18,7 @@ import {
 import { StackHeader } from '@/features/shell';
 
 import { MemberFace } from '../components/MemberFace';
-import { foundMembers, memberCard } from '../services/members';
+import { foundMembers, groupMembers, memberCard } from '../services/members';
 
 import type { ScreenProps } from '@/types/routes';
 import type { MemberCard, MemberGroup } from '@duocmua/domain/moderation';
@@ -28,7 +28,10 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>): ReactElem
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const [group, setGroup] = useState<MemberGroup>('expert');
-  const members = useList(foundMembers, text ? { text } : { group });
+  const members = useList(
+    text ? foundMembers : groupMembers,
+    text ? { text } : { group },
+  );
 
   const renderRow = useCallback(
     (member: MemberCard) => (

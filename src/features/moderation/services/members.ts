@@ -11,13 +11,18 @@ import type {
   SetExpert,
 } from '@duocmua/domain/moderation';
 
-export const foundMembers = defineSource({
-  name: 'foundMembers',
+export const groupMembers = defineSource({
+  name: 'groupMembers',
   scope: 'personal',
-  // A search may be for a phone number, which shouldn't stay on the editor's phone.
-  keep: 0,
   fetch: (query: MemberQuery, cursor) =>
     call<FindMembers>('findMembers', { query, cursor }),
+});
+
+/** A search may be for a phone number, which shouldn't stay on the editor's phone. */
+export const foundMembers = defineSource({
+  ...groupMembers,
+  name: 'foundMembers',
+  keep: 0,
 });
 
 export const memberCard = defineSource({
@@ -29,7 +34,7 @@ export const memberCard = defineSource({
 
 async function show(card: MemberCard): Promise<void> {
   await patchValue(memberCard, card.id, () => card);
-  refreshSources(foundMembers, auditLog);
+  refreshSources(groupMembers, foundMembers, auditLog);
 }
 
 export async function setExpert(userId: string, isExpert: boolean): Promise<void> {

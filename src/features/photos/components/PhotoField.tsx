@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Column, FieldFrame, Text } from '@/components/ui';
@@ -15,7 +16,7 @@ import type { FieldValues } from 'react-hook-form';
 type Props<Values extends FieldValues, Output> = PhotoBinding<Values, Output> &
   Partial<Pick<FieldProps<Values, Output>, 'label' | 'hint' | 'optional'>>;
 
-export function PhotoField<Values extends FieldValues, Output>({
+function Field<Values extends FieldValues, Output>({
   control,
   name,
   max,
@@ -42,3 +43,5 @@ export function PhotoField<Values extends FieldValues, Output>({
     </FieldFrame>
   );
 }
+
+export const PhotoField = memo(Field) as typeof Field;
