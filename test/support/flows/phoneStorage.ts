@@ -14,7 +14,7 @@ import type { BrowserContextOptions } from '@playwright/test';
 // The Auth SDK files its user under the API key that the browser entry uses.
 const API_KEY = 'emulator';
 
-async function signedInUser(
+export async function signedInUser(
   admin: Admin,
   uid: string,
 ): Promise<{ name: string; value: string }> {

@@ -29,13 +29,17 @@ export function isKept(): boolean {
   }
 }
 
+export async function loadAfresh(scale: number, seed?: number): Promise<void> {
+  const { loadSampleData } = await import('../../../dev/seed');
+  await pauseTriggers(ports);
+  await emptyProject(PROJECT_ID);
+  await loadSampleData(layout, scale, seed);
+}
+
 export async function reseedKeptStack(): Promise<void> {
   if (!isKept()) {
     throw new Problem('No stack is kept: start one with --keep.');
   }
-  const { loadSampleData } = await import('../../../dev/seed');
-  await pauseTriggers(ports);
-  await emptyProject(PROJECT_ID);
-  await loadSampleData(layout, 1);
+  await loadAfresh(1);
   console.log('The sample data is loaded afresh.');
 }
