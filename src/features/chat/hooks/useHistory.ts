@@ -1,4 +1,4 @@
-import { useEffect, useReducer, useState } from 'react';
+import { useEffect, useLayoutEffect, useReducer, useState } from 'react';
 
 import { fetchPage, useAction } from '@/api';
 import { useDevice } from '@/device';
@@ -21,7 +21,8 @@ export function useHistory(threadId: string): ListState<ChatMessage> {
   const [failure, setFailure] = useState<Failure | null>(null);
   const [round, refresh] = useReducer((count: number) => count + 1, 0);
 
-  useEffect(() => {
+  // Ahead of the screen's other listeners: all but the first wait a round trip to start.
+  useLayoutEffect(() => {
     function show({ rows, readAt }: Latest): void {
       setHistory(known => withLatest(known, rows));
       setSavedAt(readAt);

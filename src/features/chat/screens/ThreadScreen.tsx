@@ -14,7 +14,6 @@ import type { ReactElement } from 'react';
 type Props = { threadId: string; header: ReactElement };
 
 function ThreadReader({ threadId, header }: Props): ReactElement {
-  // Listeners start one round trip after another, so the messages' goes first.
   const history = useHistory(threadId);
   const read = useThread(threadId);
   return read.data ? (
