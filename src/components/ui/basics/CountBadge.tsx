@@ -9,14 +9,17 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 const MOST_SHOWN = 99;
 
-type Props = { count: number; orMore?: boolean; style?: StyleProp<ViewStyle> };
+type Props = { count: number | 'some'; style?: StyleProp<ViewStyle> };
 
-/** An unread count; nothing at zero. */
-export function CountBadge({ count, orMore, style }: Props): ReactElement | null {
+/** An unread count; nothing at zero, and a dot where nobody counted. */
+export function CountBadge({ count, style }: Props): ReactElement | null {
+  if (count === 'some') {
+    return <View style={[styles.badge, styles.dot, style]} />;
+  }
   return count > 0 ? (
     <View style={[styles.badge, style]}>
       <Text variant="captionStrong" color="onBrand">
-        {orMore || count > MOST_SHOWN ? `${Math.min(count, MOST_SHOWN)}+` : count}
+        {count > MOST_SHOWN ? `${MOST_SHOWN}+` : count}
       </Text>
     </View>
   ) : null;
@@ -32,4 +35,5 @@ const styles = StyleSheet.create({
     borderColor: colors.card,
     backgroundColor: tones.red.solid,
   },
+  dot: { minWidth: 14, height: 14, margin: space.xs },
 });

@@ -20,9 +20,7 @@ type Props = Required<Action> & {
   variant?: keyof typeof GROUNDS;
   color?: ColorRole;
   filled?: boolean;
-  count?: number;
-  /** Counting stopped at `count`. */
-  orMore?: boolean;
+  count?: number | 'some';
   busy?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -39,7 +37,6 @@ export function IconButton({
   color,
   filled,
   count = 0,
-  orMore,
   busy,
   disabled,
   style,
@@ -53,7 +50,14 @@ export function IconButton({
   const tint = color ?? usual[variant];
   return (
     <Tappable
-      aria-label={count > 0 ? t('ui.withUnread', { label, unread: count }) : label}
+      aria-label={
+        count
+          ? t(count === 'some' ? 'ui.withSomeUnread' : 'ui.withUnread', {
+              label,
+              unread: count,
+            })
+          : label
+      }
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={onPress}
@@ -73,7 +77,7 @@ export function IconButton({
           <Icon icon={icon} color={tint} filled={filled} />
         )}
       </View>
-      <CountBadge count={count} orMore={orMore} style={styles.count} />
+      <CountBadge count={count} style={styles.count} />
     </Tappable>
   );
 }

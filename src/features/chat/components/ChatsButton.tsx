@@ -4,20 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui';
 import { useAppNavigation } from '@/features/shell';
 
-import { MOST_COUNTED, useUnreadThreads } from '../hooks/useUnreadThreads';
+import { useHasUnread } from '../hooks/useHasUnread';
 
 import type { ReactElement } from 'react';
 
 export function ChatsButton(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const unread = useUnreadThreads();
+  const hasUnread = useHasUnread();
   return (
     <IconButton
       icon={MessageCircle}
       label={t('chat.name')}
-      count={unread}
-      orMore={unread === MOST_COUNTED}
+      count={hasUnread ? 'some' : 0}
       onPress={() => navigation.navigate('Chats')}
     />
   );

@@ -4,6 +4,7 @@ export const ui: English<'ui'> = {
   updated: 'Updated {{age}}',
   showMore: 'Show more',
   clearSearch: 'Clear the text',
+  withSomeUnread: '{{label}}, something new',
   withUnread: '{{label}}, {{unread}} new',
   step: 'Step {{step}} of {{total}}',
   language: 'Language',

@@ -2,6 +2,7 @@ export const ui = {
   updated: 'Cập nhật {{age}}',
   showMore: 'Xem thêm',
   clearSearch: 'Xóa chữ đã gõ',
+  withSomeUnread: '{{label}}, có tin mới',
   withUnread: '{{label}}, {{unread}} mục mới',
   step: 'Bước {{step}}/{{total}}',
   language: 'Ngôn ngữ',
