@@ -81,7 +81,7 @@ test('a guest picks a province offline, gets its forecast later, then uses their
   await goOffline();
   await page.getByRole('button', { name: t('weather.place.pick') }).click();
   await page.getByRole('searchbox').fill('ca mau');
-  await page.getByRole('button', { name: 'Cà Mau' }).first().click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Cà Mau' }).first().click();
   await expect(page.getByRole('heading', { name: t('weather.none') })).toBeVisible();
 
   await goOnline();
