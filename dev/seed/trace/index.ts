@@ -56,6 +56,8 @@ export const seedTrace: Seeder = async context => {
   const documents = {};
   for (const sample of [...SAMPLES, ...copies]) {
     const trace = await sampleTrace(sample, context);
+    // The samples themselves stay at the top of their producer's list.
+    trace.createdAt -= SAMPLES.includes(sample) ? 0 : 365 * DAY_MS;
     Object.assign(documents, documentsOf(trace, people.farmer.id, []));
   }
   await setAll(documents);

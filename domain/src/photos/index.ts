@@ -2,7 +2,11 @@ import { DAY_MS } from '../dates';
 
 import type { Call } from '../calls';
 
-export const PHOTO_LIMITS = { maxSide: 1600, maxBytes: 2_000_000 } as const;
+export const PHOTO_LIMITS = {
+  maxSide: 1600,
+  avatarSide: 192,
+  maxBytes: 2_000_000,
+} as const;
 
 /** How long the server keeps an upload that no document has come to use. */
 export const UNUSED_PHOTO_MS = 7 * DAY_MS;

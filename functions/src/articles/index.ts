@@ -1,5 +1,5 @@
-import { takeDownArticle } from './takeDownArticle';
 import { listBookmarks } from './listBookmarks';
+import { takeDownArticle } from './takeDownArticle';
 import { articleBodyWritten, articleWritten } from './triggers';
 
 import type { Feature, Holding } from '../core';

@@ -20,7 +20,7 @@ export function thumbnailFor({ width, height }: Upload): Rendition {
   const side = Math.min(Math.max(width, height), THUMBNAIL_SIDE);
   return {
     side,
-    maxBytes: side <= THUMBNAIL_SIDE / 2 ? 2500 : 10_000,
+    maxBytes: side <= PHOTO_LIMITS.avatarSide ? 2500 : 10_000,
     jpeg: { quality: 50, mozjpeg: true },
   };
 }

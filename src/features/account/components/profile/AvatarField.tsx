@@ -1,3 +1,4 @@
+import { PHOTO_LIMITS } from '@duocmua/domain/photos';
 import Camera from 'lucide-react-native/icons/camera';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,9 +17,6 @@ import type { ProfileControl, ProfileInput, ProfileOutput } from '../../services
 import type { DraftPhoto } from '@/api';
 import type { ReactElement } from 'react';
 
-// Twice what the largest avatar is drawn at, and light enough for twenty on a page.
-const AVATAR_SIDE = 192;
-
 export function AvatarField({ control }: { control: ProfileControl }): ReactElement {
   const { t } = useTranslation();
   const [isChoosing, setIsChoosing] = useState(false);
@@ -26,7 +24,7 @@ export function AvatarField({ control }: { control: ProfileControl }): ReactElem
     control,
     name: 'avatar',
   });
-  const picker = usePhotoPicker(onChange, 1, AVATAR_SIDE);
+  const picker = usePhotoPicker(onChange, 1, PHOTO_LIMITS.avatarSide);
   const photo = value?.[0];
   const label = t('account.profile.avatar');
   return (
