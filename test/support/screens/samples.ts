@@ -1,4 +1,4 @@
-/** How the sample data's rows begin. All are the test logins' own, so no flow pushes them down a list. */
+/** How some of the sample data's rows begin. */
 export const SAMPLE = {
   article: 'Nhận cọc bán lúa',
   ownTopic: 'Vụ này sạ thưa',

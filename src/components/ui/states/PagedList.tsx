@@ -89,7 +89,14 @@ export function PagedList<Item extends { id: string }>({
         ListHeaderComponent={
           header ? <Column style={styles.header}>{header}</Column> : null
         }
-        ListEmptyComponent={<NoRows state={state} empty={empty} skeleton={skeleton} />}
+        ListEmptyComponent={
+          <NoRows
+            state={state}
+            empty={empty}
+            skeleton={skeleton}
+            isUnderHeader={Boolean(header)}
+          />
+        }
         ListFooterComponent={
           <Column>
             <NextPage state={state} />

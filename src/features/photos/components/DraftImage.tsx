@@ -38,8 +38,8 @@ export function DraftImage({ photo, ...look }: Props): ReactElement {
     <RemotePhoto
       {...look}
       url={photo.url}
-      icon={ImageOff}
-      placeholder={uri === null ? null : kept}
+      icon={photo.url ? undefined : ImageOff}
+      placeholder={uri === null || (photo.url && !uri) ? null : kept}
     />
   );
 }

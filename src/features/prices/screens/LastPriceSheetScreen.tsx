@@ -82,6 +82,7 @@ export function LastPriceSheetScreen(): ReactElement {
           }
           empty={
             <Guidance
+              compact
               icon={Table}
               title={t('prices.sheet.empty')}
               text={t('prices.sheet.emptyText')}
