@@ -14,6 +14,7 @@ import { type ManifestRow, NOT_A_CROP } from './manifest';
 export type ClassifiedRow = ManifestRow & Classification;
 
 const MODEL_DIR = join(__dirname, '../../functions/model');
+const PHONE_JPEG_QUALITY = 75;
 
 /** Rows that show no crop take the covered crops in turn: rice, then coffee, and so on. */
 export async function* classifyRows(rows: ManifestRow[]): AsyncGenerator<ClassifiedRow> {
@@ -31,7 +32,7 @@ async function asPhoneJpeg(file: string): Promise<Buffer> {
   try {
     return await sharp(file, { autoOrient: true })
       .resize(maxSide, maxSide, { fit: 'inside', withoutEnlargement: true })
-      .jpeg({ quality: 80 })
+      .jpeg({ quality: PHONE_JPEG_QUALITY })
       .toBuffer();
   } catch (cause) {
     throw new Error(`${file}: ${(cause as Error).message}`, { cause });

@@ -15,12 +15,16 @@ type Frame = tuple[int, int]
 
 
 def choose_frame(photo: Photo, *, large: bool) -> Frame:
-    """Width and height to train at: rice lesions are tiny, and coffee leaves lie lengthways."""
+    """Width and height to train at: rice lesions are tiny, and coffee photos are long.
+
+    Other crops get those frames now and then, or the frame itself would give the crop away.
+    """
     extra = 32 if large else 0
     if photo.crop == "rice" or random.random() < (0.2 if photo.crop == OTHER else 0.02):
         return 320 + extra, 320 + extra
-    if photo.crop == "coffee":
-        return 320 + 2 * extra, 192 + extra
+    if random.random() < (0.7 if photo.crop == "coffee" else 0.05):
+        length, breadth = 320 + 2 * extra, 192 + extra
+        return random.choice([(length, breadth), (breadth, length)])
     return 224 + extra, 224 + extra
 
 
@@ -46,7 +50,7 @@ def _replace_background(image: Image.Image, background: Photo) -> Image.Image:
 
 def _reframe(image: Image.Image, frame: Frame, *, upright: bool) -> Image.Image:
     width, height = frame
-    if width > height and image.height > image.width:
+    if (width - height) * (image.width - image.height) < 0:
         image = image.transpose(Image.Transpose.ROTATE_90)
     aspect = width / height * math.exp(random.uniform(-0.2, 0.2))
     closest = 0.7 if upright or random.random() < 0.75 else 0.45
@@ -56,7 +60,7 @@ def _reframe(image: Image.Image, frame: Frame, *, upright: bool) -> Image.Image:
     top = random.triangular(0, image.height - box_height)
     if random.random() < 0.3:
         grey = random.randint(40, 255)
-        angle = random.uniform(-25, 25)
+        angle = random.uniform(-1, 1) * (25 if upright else 45)
         image = image.rotate(angle, Image.Resampling.BILINEAR, fillcolor=(grey, grey, grey))
     box = (left, top, left + box_width, top + box_height)
     image = image.resize(frame, Image.Resampling.BICUBIC, box)

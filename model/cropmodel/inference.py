@@ -26,10 +26,9 @@ def views_for(crop: str) -> list[View]:
 
 
 class ExportedModel:
-    def __init__(self, model_dir: Path, threads: int) -> None:
+    def __init__(self, model_dir: Path) -> None:
         options = onnxruntime.SessionOptions()
-        options.intra_op_num_threads = threads
-        options.add_session_config_entry("session.intra_op.allow_spinning", "0")
+        options.intra_op_num_threads = 1  # Callers run several photos at once instead.
         self._session = onnxruntime.InferenceSession(model_dir / "model.onnx", options)
         classes = json.loads(self._session.get_modelmeta().custom_metadata_map["classes"])
         self.classes: list[tuple[str, str]] = [(crop, label) for crop, label in classes]

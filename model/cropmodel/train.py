@@ -36,7 +36,7 @@ WEIGHT_DECAY = 0.03
 LABEL_SMOOTHING = 0.08
 AVERAGE_OVER_STEPS = 500
 WARM_UP_SHARE = 0.02
-LARGE_FRAMES_FROM = 0.6
+LARGE_FRAMES_FROM = 0.7
 PROBE_BATCHES = 60
 CHECKPOINT_SECONDS = 180
 
@@ -102,11 +102,12 @@ def fit_head(net: CropNet, sampler: Sampler) -> None:
 class Training:
     """What the workers share: the weights, their running average and the clock."""
 
-    def __init__(self, net: CropNet, sampler: Sampler, minutes: float) -> None:
+    def __init__(self, net: CropNet, sampler: Sampler, minutes: float, skip: float) -> None:
         self._net = net.share_memory()
         self._average = copy.deepcopy(net).share_memory()
         self._sampler = sampler
         self._minutes = minutes
+        self._skip = skip
         self._lock = FORK.Lock()
         self._steps = FORK.Value("i", 0)
         self._loss = FORK.Value("d", 0.0)
@@ -128,7 +129,7 @@ class Training:
             fused=True,
         )
         while self._elapsed_minutes() < minutes:
-            progress = self._elapsed_minutes() / self._minutes
+            progress = self._skip + (1 - self._skip) * self._elapsed_minutes() / self._minutes
             loss = self._backpropagate(local, large=progress > LARGE_FRAMES_FROM)
             nn.utils.clip_grad_norm_(own, 1.0, error_if_nonfinite=True)
             for group in optimizer.param_groups:
@@ -185,7 +186,8 @@ def main() -> None:
     parser.add_argument("--paddy", type=Path, required=True, help="folder with data/train_images")
     parser.add_argument("--backbone", type=Path, required=True, help="ImageNet weights")
     parser.add_argument("--checkpoint", type=Path, required=True, help="file to write")
-    parser.add_argument("--resume", type=Path, help="checkpoint to start a new schedule from")
+    parser.add_argument("--resume", type=Path, help="checkpoint to start from")
+    parser.add_argument("--skip", type=float, default=0, help="share of the schedule already done")
     parser.add_argument(
         "--worker-minutes",
         type=float,
@@ -209,7 +211,7 @@ def main() -> None:
     else:
         fit_head(net, sampler)
 
-    training = Training(net, sampler, max(args.worker_minutes))
+    training = Training(net, sampler, max(args.worker_minutes), args.skip)
     workers = [
         FORK.Process(target=training.work, args=(seed, minutes), daemon=True)
         for seed, minutes in enumerate(args.worker_minutes, start=1)

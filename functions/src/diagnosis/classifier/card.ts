@@ -9,8 +9,8 @@ const cropCardSchema = z.object({
   /** The photo is shown to the network once for each: at this shorter side, perhaps mirrored. */
   views: z.array(z.object({ side: z.int().positive(), mirror: z.boolean() })).min(1),
   temperature: z.number().positive(),
-  /** The least confidence at which each outcome is given. */
-  thresholds: z.object({ problem: z.number(), healthy: z.number() }),
+  /** The least confidence at which each label is given as the answer. */
+  thresholds: z.record(z.string(), z.number()),
 });
 
 const cardSchema = z.object({

@@ -3,7 +3,7 @@ import { reachVerdict } from './verdict';
 const RICE = {
   labels: { blast: 0, healthy: 1, tungro: 2 },
   temperature: 1,
-  thresholds: { problem: 0.7, healthy: 0.8 },
+  thresholds: { blast: 0.7, healthy: 0.8, tungro: 0.98 },
 };
 const NOT_A_PLANT = 4;
 
@@ -20,6 +20,7 @@ const judge = (
 it.each([
   [{ blast: 0.75, tungro: 0.25 }, 'problem', null],
   [{ blast: 0.65, tungro: 0.35 }, 'unsure', 'lowConfidence'],
+  [{ tungro: 0.9, blast: 0.1 }, 'unsure', 'lowConfidence'],
   [{ healthy: 0.85, blast: 0.15 }, 'healthy', null],
   [{ healthy: 0.75, blast: 0.25 }, 'unsure', 'lowConfidence'],
   [{ blast: 0.6, maize: 0.4 }, 'unsure', 'lowConfidence'],

@@ -24,9 +24,10 @@ export function reachVerdict(
     return { outcome: 'unsure', reason, ranked };
   }
 
-  const outcome = ranked[0].label === HEALTHY ? 'healthy' : 'problem';
+  const [best] = ranked;
+  const outcome = best.label === HEALTHY ? 'healthy' : 'problem';
   // Doubt about the crop itself marks an unfamiliar photo, so it counts against the answer.
-  return ranked[0].confidence * cropShare >= crop.thresholds[outcome]
+  return best.confidence * cropShare >= crop.thresholds[best.label]
     ? { outcome, reason: null, ranked }
     : { outcome: 'unsure', reason: 'lowConfidence', ranked };
 }
