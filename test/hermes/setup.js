@@ -33,6 +33,10 @@ const MISSING = [
   [iterators, 'map filter take drop flatMap reduce toArray forEach some every find'],
 ];
 
+// Jest shares Node's own classes between test files, so the next file needs this one whole.
+const { timeout, any } = AbortSignal;
+afterAll(() => Object.assign(AbortSignal, { timeout, any }));
+
 for (const [owner, names] of MISSING) {
   names.split(/\s+/).forEach(name => delete owner[name]);
 }
