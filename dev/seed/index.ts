@@ -21,7 +21,9 @@ export async function loadSampleData(
   try {
     const people = await seedPeople(services);
     for (const [name, seeder] of Object.entries(SEEDERS)) {
-      await seeder(seedContext(seed ? `${name}-${seed}` : name, services, { scale, people }));
+      await seeder(
+        seedContext(seed ? `${name}-${seed}` : name, services, { scale, people }),
+      );
     }
   } finally {
     await admin.close();

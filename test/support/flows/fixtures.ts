@@ -18,7 +18,6 @@ type Fixtures = {
 
 export const test = base.extend<Fixtures, { admin: Admin }>({
   admin: [
-     
     async ({}, provide) => {
       const admin = connectAdmin(ports);
       await provide(admin);

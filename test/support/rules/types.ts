@@ -3,7 +3,6 @@ import type { Member, Role } from '@duocmua/domain/accounts';
 import type { Bounds } from '@duocmua/domain/validation';
 import type { Firestore, QueryConstraint } from 'firebase/firestore';
 
-
 export type Fields = Record<string, unknown>;
 
 /** Documents by path. Null stands for one that doesn't exist. */
