@@ -51,7 +51,8 @@ export const seedExperts: Seeder = async context => {
   for (let round = 0; round < context.scale; round++) {
     for (const sample of SAMPLE_QUESTIONS) {
       const leaf = round === 0 ? sample.leaf : undefined;
-      Object.assign(documents, await documentsOf({ ...sample, leaf }, context));
+      const hoursAgo = sample.hoursAgo + 30 * round;
+      Object.assign(documents, await documentsOf({ ...sample, leaf, hoursAgo }, context));
     }
   }
   await context.setAll(documents);
