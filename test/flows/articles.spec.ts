@@ -6,7 +6,7 @@ const button = (page, name) => page.getByRole('button', { name, exact: true });
 const rowOf = (page, title) => page.getByRole('button', { name: title });
 const articleOn = page => page.frameLocator('iframe');
 
-async function publish(db, crop) {
+async function publish(db, crop, authorId = null) {
   const [id, title] = [uniqueId(), unique('Tỉa cành')];
   const publishedAt = new Date();
   await db.doc(`articles/${id}`).set({
@@ -16,12 +16,10 @@ async function publish(db, crop) {
     status: 'published',
     publishedAt,
     updatedAt: publishedAt,
-    authorId: null,
+    authorId,
   });
   const bodyMarkdown = `Nội dung của ${title}`;
-  await db
-    .doc(`articleBodies/${id}`)
-    .set({ bodyMarkdown, photoUrls: [], authorId: null });
+  await db.doc(`articleBodies/${id}`).set({ bodyMarkdown, photoUrls: [], authorId });
   return { id, title, bodyMarkdown };
 }
 
@@ -169,4 +167,29 @@ test('bookmarks made on another phone read offline, beyond the 30 that reading k
   expect((await admin.db.doc(`bookmarks/${member.id}_${latest.id}`).get()).exists).toBe(
     false,
   );
+});
+
+test("a form that holds an old version doesn't undo another phone's correction", async ({
+  openApp,
+  makeMember,
+  admin,
+}) => {
+  const editor = await makeMember({ roles: ['farmer', 'editor'] });
+  const { id, title } = await publish(admin.db, 'other', editor.id);
+  const { page, t } = await openApp({ as: editor, path: `/editor/articles/${id}` });
+  const titleField = page.getByRole('textbox', {
+    name: t('articles.editor.title'),
+    exact: true,
+  });
+  await expect(titleField).toHaveValue(title);
+
+  const corrected = unique('Tỉa cành sau thu hoạch');
+  await admin.db
+    .doc(`articles/${id}`)
+    .update({ title: corrected, updatedAt: new Date() });
+  await button(page, t('articles.editor.correct')).click();
+  await expect(titleField).toHaveValue(corrected);
+  await button(page, t('articles.editor.correct')).click();
+  await expect(page.getByText(t('articles.editor.sent.corrected'))).toBeVisible();
+  expect((await admin.db.doc(`articles/${id}`).get()).get('title')).toBe(corrected);
 });

@@ -6,7 +6,7 @@ import { useDraftForm } from '@/features/forms';
 import { useAppNavigation } from '@/features/shell';
 
 import { articleFormSchema, valuesOf } from '../services/articleForm';
-import { saveArticle } from '../services/publishing';
+import { requireLatest, saveArticle } from '../services/publishing';
 
 import type { ArticleValues } from '../services/articleForm';
 import type { DraftForm } from '@/features/forms';
@@ -26,6 +26,9 @@ export function useArticleDraft(
     isEdit: article !== undefined,
     async send(values, { id, upload }) {
       const status = wanted.current;
+      if (article) {
+        await requireLatest(article);
+      }
       await saveArticle({ id, publishedAt: null, ...article, status }, values, upload);
       return status;
     },

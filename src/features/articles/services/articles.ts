@@ -25,11 +25,10 @@ export const articleSource = defineSource<string, Article | null>({
   },
 });
 
-/** No copy is kept: a form that opened on an old one would undo a later correction. */
 export const ownArticleSource = defineSource<string, Article | null>({
   name: 'ownArticle',
   scope: 'personal',
-  keep: 0,
+  keep: 5,
   async fetch(id) {
     const article = await fetchArticle(id);
     return article?.authorId === currentMember().id ? article : null;

@@ -4,6 +4,8 @@ import {
   callWrite,
   changeDoc,
   currentMember,
+  FailureError,
+  loadSource,
   mergeDocs,
   patchRow,
   refreshSources,
@@ -12,7 +14,7 @@ import {
   toFailure,
 } from '@/api';
 
-import { articleSource } from './articles';
+import { articleSource, ownArticleSource } from './articles';
 import {
   newsSource,
   ownHeadlinesSource,
@@ -56,6 +58,14 @@ async function writeStanding(
   }
 }
 
+/** A form may open on a saved copy, and sending an old one would undo a later correction. */
+export async function requireLatest({ id, updatedAt }: Headline): Promise<void> {
+  if ((await loadSource(ownArticleSource, id))?.updatedAt !== updatedAt) {
+    refreshSources(ownArticleSource);
+    throw new FailureError('conflict');
+  }
+}
+
 export async function saveArticle(
   target: Target,
   { title, text, cover, pictures, ...filing }: ArticleValues,
@@ -77,6 +87,8 @@ export async function saveArticle(
     }),
   );
   showChange();
+  // So that the form next opens on this version. If it fails, that opening reads it.
+  loadSource(ownArticleSource, target.id).catch(() => undefined);
 }
 
 export async function setStatus(
