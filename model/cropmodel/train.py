@@ -35,7 +35,7 @@ HEAD_LEARNING_RATE = 5e-4
 WEIGHT_DECAY = 0.03
 LABEL_SMOOTHING = 0.08
 AVERAGE_OVER_STEPS = 500
-WARM_UP_SHARE = 0.02
+WARM_UP_MINUTES = 1.0
 LARGE_FRAMES_FROM = 0.7
 PROBE_BATCHES = 60
 CHECKPOINT_SECONDS = 180
@@ -113,9 +113,10 @@ class Training:
         self._loss = FORK.Value("d", 0.0)
         self._started = time.monotonic()
 
-    def work(self, seed: int, minutes: float) -> None:
-        random.seed(seed)
-        torch.manual_seed(seed)
+    def work(self, minutes: float) -> None:
+        # With fixed seeds, a resumed run would replay the samples that it has already seen.
+        random.seed()
+        torch.seed()
         local = copy.deepcopy(self._net).train()
         own, shared = _trainable(local), _trainable(self._net)
         # Stale gradients act as momentum, so Adam's own is lower than usual.
@@ -132,8 +133,10 @@ class Training:
             progress = self._skip + (1 - self._skip) * self._elapsed_minutes() / self._minutes
             loss = self._backpropagate(local, large=progress > LARGE_FRAMES_FROM)
             nn.utils.clip_grad_norm_(own, 1.0, error_if_nonfinite=True)
+            # A resumed run warms up too, since a checkpoint doesn't keep the optimizer's state.
+            warmth = min(1.0, self._elapsed_minutes() / WARM_UP_MINUTES)
             for group in optimizer.param_groups:
-                group["lr"] = group["peak_lr"] * _schedule(progress)
+                group["lr"] = group["peak_lr"] * warmth * _schedule(progress)
             with self._lock, torch.no_grad():
                 for mine, ours in zip(own, shared, strict=True):
                     ours.grad = mine.grad
@@ -176,8 +179,8 @@ def _trainable(module: nn.Module) -> list[nn.Parameter]:
 
 
 def _schedule(progress: float) -> float:
-    """Warm-up, then a cosine that stops short of zero and leaves the rest to weight averaging."""
-    return min(1.0, progress / WARM_UP_SHARE) * (0.53 + 0.47 * math.cos(math.pi * progress))
+    """A cosine that stops short of zero and leaves the rest to weight averaging."""
+    return 0.53 + 0.47 * math.cos(math.pi * progress)
 
 
 def main() -> None:
@@ -213,8 +216,8 @@ def main() -> None:
 
     training = Training(net, sampler, max(args.worker_minutes), args.skip)
     workers = [
-        FORK.Process(target=training.work, args=(seed, minutes), daemon=True)
-        for seed, minutes in enumerate(args.worker_minutes, start=1)
+        FORK.Process(target=training.work, args=(minutes,), daemon=True)
+        for minutes in args.worker_minutes
     ]
     for worker in workers:
         worker.start()
