@@ -1,6 +1,6 @@
 import { DAY_MS } from '@duocmua/domain/dates';
 
-import { expect, test, testPhoto, unique, uniqueId } from '../support/flows';
+import { expect, sheetsGone, test, testPhoto, unique, uniqueId } from '../support/flows';
 import { controlsOf } from '../support/flows/controls';
 import { listingBy, messageFrom, threadOf } from '../support/market';
 
@@ -104,6 +104,7 @@ test('a seller posts, saves unchanged, sells, sells again and deletes', async ({
     { price: 10_500, quantity: 2.5, photoUrls: [expect.any(String)] },
   ]);
 
+  await sheetsGone(page);
   await button('market.markSold').click();
   await button('market.sellAgain').click();
   await expect(row).toContainText(t('market.state.active'));

@@ -1,4 +1,4 @@
-import { expect, test } from '../support/flows';
+import { expect, sheetsGone, test } from '../support/flows';
 import {
   findSamples,
   followLink,
@@ -27,7 +27,7 @@ for (const viewer of VIEWERS) {
           new RegExp(`\\d${screen.link.replace(/:\w+|\*/g, '[^/]+')}(\\?.*)?$`),
         );
         await screen.shows(phone).waitFor();
-        await expect(page.getByRole('dialog')).toHaveCount(0);
+        await sheetsGone(page);
         const flaws = [...(await layoutFlaws(page)), ...(await accessFlaws(page))];
         expect.soft(flaws, screen.name).toEqual([]);
       });

@@ -5,3 +5,4 @@ export { unique, uniqueId, uniquePhone } from '../unique';
 
 export { test } from './fixtures';
 export { runJob, smsCode } from './standIns';
+export { sheetsGone } from './sheets';
