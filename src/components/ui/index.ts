@@ -1,5 +1,6 @@
 export { Button } from './basics/Button';
 export { CountBadge } from './basics/CountBadge';
+export { DetailLine } from './basics/DetailLine';
 export { Icon } from './basics/Icon';
 export { IconButton } from './basics/IconButton';
 export { IconDisc } from './basics/IconDisc';

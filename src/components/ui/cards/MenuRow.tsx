@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/theme';
 
+import { DetailLine } from '../basics/DetailLine';
 import { Icon } from '../basics/Icon';
 import { Tappable } from '../basics/Tappable';
 import { Text } from '../basics/Text';
@@ -43,11 +44,7 @@ export function MenuRow({
         <Text variant="bodyMedium" color={danger ? 'red' : 'ink'}>
           {label}
         </Text>
-        {detail ? (
-          <Text variant="small" color="inkSoft">
-            {detail}
-          </Text>
-        ) : null}
+        <DetailLine text={detail} />
       </Column>
       {trailing === undefined && onPress ? (
         <Icon icon={ChevronRight} size="sm" color="outline" />

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, space } from '@/theme';
 
+import { DetailLine } from '../basics/DetailLine';
 import { Icon } from '../basics/Icon';
 import { Tappable } from '../basics/Tappable';
 import { Text } from '../basics/Text';
@@ -30,11 +31,7 @@ export function CheckRow({ label, detail, checked, onChange }: Props): ReactElem
       </View>
       <Column gap="none" fill>
         <Text>{label}</Text>
-        {detail ? (
-          <Text variant="small" color="inkSoft">
-            {detail}
-          </Text>
-        ) : null}
+        <DetailLine text={detail} />
       </Column>
     </Tappable>
   );

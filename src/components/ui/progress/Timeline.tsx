@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, space } from '@/theme';
 
+import { DetailLine } from '../basics/DetailLine';
 import { Text } from '../basics/Text';
 import { Column, Row } from '../layout/Flex';
 
@@ -51,11 +52,7 @@ export function Timeline({ entries }: { entries: TimelineEntry[] }): ReactElemen
                     >
                       {title}
                     </Text>
-                    {detail ? (
-                      <Text variant="small" color="inkSoft">
-                        {detail}
-                      </Text>
-                    ) : null}
+                    <DetailLine text={detail} />
                   </Column>
                   {trailing}
                 </Row>

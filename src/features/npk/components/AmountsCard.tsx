@@ -2,7 +2,7 @@ import { costOf, inBags, kgDecimals, usedIn, USUAL_BAG_KG } from '@duocmua/domai
 import Scale from 'lucide-react-native/icons/scale';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Column, Divider, Row, Text } from '@/components/ui';
+import { Card, Column, DetailLine, Divider, Row, Text } from '@/components/ui';
 import { useFormat } from '@/i18n';
 
 import { useFertilizers } from '../hooks/useFertilizers';
@@ -24,11 +24,7 @@ function Amount({
     <Row top accessible>
       <Column gap="none" fill>
         <Text variant="bodyMedium">{label}</Text>
-        {detail ? (
-          <Text variant="small" color="inkSoft">
-            {detail}
-          </Text>
-        ) : null}
+        <DetailLine text={detail} />
       </Column>
       <Text variant="title" color="brand">
         {value}
